@@ -1,0 +1,21 @@
+/** Colours of the illustrations and diagrams. They are the same in every theme. */
+export const coursePalette = {
+  rough: '#5FA356',
+  fairway: '#8CC872',
+  fairwayStripe: '#96CF7C',
+  green: '#B9E49A',
+  water: '#4AA8DC',
+  deepWater: '#3593CC',
+  sand: '#F3E2B3',
+  sandLip: '#D9C188',
+  treeDark: '#2C6E42',
+  treeLight: '#3B8551',
+  path: '#CFD2CE',
+  sky: '#DDF0F5',
+  outOfBounds: '#B9B48A',
+  puddle: '#8FCBEA',
+  red: '#D7322B',
+  yellow: '#F5C518',
+  white: '#FFFFFF',
+  ink: '#14231B',
+};
