@@ -1,0 +1,14 @@
+export { default as Backdrop } from './Backdrop';
+export { default as Ball } from './Ball';
+export { default as Bunker } from './Bunker';
+export { default as Bush } from './Bush';
+export { default as CartPath } from './CartPath';
+export { default as Curve } from './Curve';
+export { default as Flag } from './Flag';
+export { default as GrassTuft } from './GrassTuft';
+export { default as Green } from './Green';
+export { default as Pond } from './Pond';
+export { default as QuestionMark } from './QuestionMark';
+export { default as Reeds } from './Reeds';
+export { default as Stake } from './Stake';
+export { default as SubmergedBall } from './SubmergedBall';
