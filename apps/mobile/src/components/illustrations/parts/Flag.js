@@ -5,10 +5,10 @@ import Hole from './Hole';
 import Placement from './Placement';
 
 /** A flagstick 80 units tall standing in the hole, with the origin at the hole's centre. */
-export default function Flag({ color = palette.red, ...placement }) {
+export default function Flag({ color = palette.red, holeScale = 1, ...placement }) {
   return (
     <Placement {...placement}>
-      <Hole />
+      <Hole scale={holeScale} />
       <Path d="M1 -79C12 -79 18 -71 32 -70C22 -63 12 -64 1 -58Z" fill={color} />
       <Path
         d="M1 -65C12 -69 20 -67 32 -70C22 -63 12 -64 1 -58Z"
@@ -21,4 +21,4 @@ export default function Flag({ color = palette.red, ...placement }) {
   );
 }
 
-Flag.propTypes = { color: PropTypes.string };
+Flag.propTypes = { color: PropTypes.string, holeScale: PropTypes.number };
