@@ -10,8 +10,8 @@ const HILL_VARIANTS = {
     middle: 'M0 60C40 42 84 42 134 56S250 72 320 50V110H0Z',
     near: 'M0 80C60 62 110 66 170 73S280 80 320 72V170H0Z',
     clouds: [
-      { x: 92, y: 34, scale: 0.5 },
-      { x: 268, y: 29, scale: 0.75 },
+      { x: 60, y: 30, scale: 0.5 },
+      { x: 274, y: 29, scale: 0.75 },
     ],
     groves: [
       { x: 34, y: 58 },
@@ -24,7 +24,7 @@ const HILL_VARIANTS = {
     near: 'M0 70C60 70 100 80 170 76S270 66 320 76V170H0Z',
     clouds: [
       { x: 46, y: 29, scale: 0.75 },
-      { x: 240, y: 35, scale: 0.5 },
+      { x: 296, y: 26, scale: 0.5 },
     ],
     groves: [
       { x: 22, y: 58, scale: 0.8 },

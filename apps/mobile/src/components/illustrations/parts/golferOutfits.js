@@ -5,14 +5,14 @@ export const GOLFER_OUTFITS = {
   blue: {
     skin: palette.skinTan,
     hair: palette.soilDark,
-    cap: palette.white,
+    cap: palette.blueShade,
     shirt: palette.blue,
     legwear: palette.cream,
   },
   coral: {
     skin: palette.skinBrown,
     hair: palette.ink,
-    cap: palette.white,
+    cap: palette.yellow,
     shirt: palette.coral,
     legwear: palette.navy,
     hasPonytail: true,

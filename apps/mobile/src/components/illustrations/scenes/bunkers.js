@@ -36,7 +36,6 @@ export function BunkerRakeScene() {
     <>
       <Backdrop />
       <Bunker x={160} y={118} scale={1.25} />
-      <Ball x={152} y={109} radius={12} />
       <Curve d="M84 137L208 119" color={palette.sandLip} width={4} />
       <Curve d="M82 132L206 113" color={palette.soil} width={5} />
       <Curve d="M192 96L222 130" color={palette.charcoal} width={6} />
@@ -45,6 +44,7 @@ export function BunkerRakeScene() {
         color={palette.charcoal}
         width={2.8}
       />
+      <Ball x={166} y={121} radius={12} />
     </>
   );
 }
@@ -70,7 +70,10 @@ export function BunkerPluggedScene() {
   return (
     <>
       <Backdrop />
-      <Path d="M20 150C60 110 110 120 140 84S230 52 320 66V170H20Z" fill={palette.rough} />
+      <Path
+        d="M24 150C62 110 112 120 142 84S254 52 274 94S296 150 270 170H36Q14 164 24 150Z"
+        fill={palette.rough}
+      />
       <Path
         d="M30 152C66 116 116 124 146 88S250 60 268 96S290 170 200 170H60Q20 166 30 152Z"
         fill={palette.soil}
@@ -117,8 +120,13 @@ export function BunkerShotScene() {
       <Bunker x={150} y={126} />
       <Golfer x={130} y={140} scale={1.1} pose="followThrough" outfit="coral" />
       <Path
-        d="M156 138Q164 116 166 98Q174 102 176 90Q183 98 193 88Q192 102 204 102Q186 122 156 138Z"
+        d="M156 138Q166 122 165 106a7 7 0 0 1 8 -11a9 9 0 0 1 17 -2a8 8 0 0 1 10 12a6 6 0 0 1 -6 9Q174 122 156 138Z"
         fill={palette.cream}
+      />
+      <Curve
+        d="M164 128Q173 116 176 102M171 121Q180 113 188 104"
+        color={palette.sandLip}
+        width={1.4}
       />
       {[
         [170, 86],

@@ -1,4 +1,4 @@
-import { Circle, Path } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
 import { coursePalette as palette } from '../../../design-system/coursePalette';
 import { Backdrop, Ball, Cloud, DistantGreen, Flag, Green, Tree, Trophy } from '../parts';
 
@@ -6,10 +6,15 @@ import { Backdrop, Ball, Cloud, DistantGreen, Flag, Green, Tree, Trophy } from '
 export function NoSignalScene() {
   return (
     <>
-      <Backdrop hills="valley" groundColor={palette.rough} />
-      <Path d="M0 170C70 164 100 116 160 116S250 164 320 170Z" fill={palette.fairway} />
-      <Path d="M112 129Q160 103 208 129Q160 144 112 129Z" fill={palette.green} />
-      <Cloud x={186} y={52} scale={1.2} />
+      <Rect width={320} height={170} fill={palette.sky} />
+      <Path d="M0 118Q50 96 120 122T320 108V170H0Z" fill={palette.distantHill} />
+      <Path d="M0 134Q70 124 150 140T320 128V170H0Z" fill={palette.rough} />
+      <Tree x={40} y={138} scale={0.3} />
+      <Tree x={282} y={146} scale={0.34} isMirrored />
+      <Path d="M10 170C80 164 104 116 160 116S240 164 310 170Z" fill={palette.fairway} />
+      <Path d="M119 129Q160 103 201 129Q160 142 119 129Z" fill={palette.green} />
+      <Cloud x={54} y={64} scale={0.7} />
+      <Cloud x={196} y={54} scale={1.2} />
       <Cloud x={152} y={60} scale={1.6} color={palette.stormSky} />
       <Flag x={158} y={126} scale={0.7} />
     </>

@@ -66,11 +66,13 @@ export function AlignmentClubScene() {
     <>
       <Backdrop hills="valley" />
       <DistantGreen x={236} y={92} scale={0.8} />
-      <Golfer x={146} y={128} scale={1.04} pose="standing" outfit="red" />
-      <Placement x={108} y={137} scale={1.6}>
+      <Golfer x={152} y={124} pose="aligning" outfit="plum" />
+      <Placement x={114} y={132} scale={1.5}>
         <Club shaft={[0, 0, 52, 0]} headRotation={50} />
       </Placement>
-      <Ball x={154} y={146} radius={5} />
+      <Club shaft={[154, 78, 146, 144]} />
+      <Circle cx={154.5} cy={78} r={3.2} fill={palette.skinLight} />
+      <Ball x={162} y={143} radius={5} />
     </>
   );
 }

@@ -30,8 +30,8 @@ export function ForeScene() {
       />
       <Trail d="M134 132Q160 46 192 54" />
       <Ball x={200} y={58} radius={5.5} hasShadow={false} />
-      <Golfer x={198} y={122} scale={0.62} pose="ducking" outfit="yellow" />
-      <Golfer x={226} y={116} scale={0.58} pose="ducking" outfit="white" />
+      <Golfer x={192} y={134} scale={0.72} pose="ducking" outfit="yellow" />
+      <Golfer x={226} y={124} scale={0.66} pose="ducking" outfit="plum" />
     </>
   );
 }
@@ -43,7 +43,7 @@ export function LightningScene() {
       <Backdrop skyColor={palette.stormSky} cloudColor={palette.stormCloud} />
       <Green x={170} y={128} scale={0.8} />
       <Flag x={210} y={128} scale={0.7} />
-      <Tree x={88} y={118} scale={0.55} />
+      <Tree x={84} y={102} scale={0.48} />
       <Rect width={320} height={170} fill={palette.navy} fillOpacity={0.28} />
       <Path d="M152 48L136 88H153L142 126L182 74H163L176 48Z" fill={palette.yellow} />
       <Cloud x={204} y={46} scale={1.5} color={palette.stormCloud} isMirrored />
@@ -78,7 +78,7 @@ export function GroupAheadScene() {
       <Flag x={212} y={92} scale={0.55} />
       <Golfer x={170} y={96} scale={0.38} outfit="red" />
       <Golfer x={192} y={101} scale={0.4} pose="putting" outfit="yellow" />
-      <Golfer x={234} y={99} scale={0.38} pose="waiting" outfit="plum" isMirrored />
+      <Golfer x={234} y={99} scale={0.38} pose="waitingToPutt" outfit="plum" isMirrored />
       <Golfer x={106} y={146} scale={1.15} pose="waiting" outfit="white" />
       <Ball x={158} y={140} radius={6} />
     </>
@@ -103,7 +103,7 @@ export function PracticeSwingSafetyScene() {
       />
       <Golfer x={112} y={140} scale={1.02} outfit="plum" />
       <Golfer x={186} y={142} scale={1.1} pose="followThrough" outfit="blue" />
-      <Curve d="M138 54l-5 -5M135 63h-7M138 72l-5 5" color={palette.red} width={2.6} />
+      <Curve d="M136 32l-5 -5M134 41h-6M137 50l-5 5" color={palette.red} width={2.6} />
     </>
   );
 }
@@ -148,7 +148,7 @@ export function PhoneOnCourseScene() {
         <Placement x={-1} y={-87} rotation={-25}>
           <Rect x={-2.8} y={-6} width={5.6} height={12} rx={1.4} fill={palette.ink} />
         </Placement>
-        <Circle cx={-2.5} cy={-84} r={2.6} fill={palette.skinTan} />
+        <Circle cx={0.5} cy={-82.5} r={2.6} fill={palette.skinTan} />
       </Placement>
       <Curve
         d="M116 38q-4 6 0 12M109 34q-7 10 0 20M102 30q-10 14 0 28"

@@ -1,4 +1,4 @@
-import { Ellipse, Path } from 'react-native-svg';
+import { Circle, Ellipse, Path } from 'react-native-svg';
 import { coursePalette as palette } from '../../../design-system/coursePalette';
 import {
   Backdrop,
@@ -74,12 +74,21 @@ export function AnimalHoleScene() {
   return (
     <>
       <Backdrop hills="ridge" />
-      <Path d="M78 120Q90 94 112 94T146 120Q112 128 78 120Z" fill={palette.soilLight} />
-      <Path d="M95 120Q97 103 112 103T129 120Q112 124 95 120Z" fill={palette.ink} />
+      <Path
+        d="M76 120Q80 106 94 104Q110 95 126 103Q142 106 146 120Q134 130 112 129T76 120Z"
+        fill={palette.soilLight}
+      />
+      <Ellipse cx={111} cy={114} rx={20} ry={9} fill={palette.soilDark} />
+      <Ellipse cx={111} cy={116} rx={16} ry={6.5} fill={palette.ink} />
+      <GrassTuft x={84} y={112} scale={0.5} />
       <Shadow x={200} y={132} radius={46} />
-      <Path d="M182 108V92C182 70 214 70 214 92V108Z" fill={palette.charcoal} />
-      <Curve d="M190 87h2M202 87h2" color={palette.white} width={1.6} />
-      <Ellipse cx={196} cy={93} rx={4} ry={3} fill={palette.coral} />
+      <Path
+        d="M184 108Q186 96 182 92L169 84Q186 74 200 76Q218 80 216 108Z"
+        fill={palette.stormCloud}
+      />
+      <Path d="M177 89L167 84L177 80.5Z" fill={palette.skinLight} />
+      <Circle cx={167} cy={84} r={2.4} fill={palette.coral} />
+      <Circle cx={188} cy={83} r={1.5} fill={palette.ink} />
       <Path
         d="M154 132Q162 114 174 110Q180 100 198 104Q216 100 222 110Q236 116 242 132Q198 142 154 132Z"
         fill={palette.soil}
@@ -158,8 +167,8 @@ export function NoPlayZoneScene() {
       <Flower x={178} y={104} color={palette.white} />
       <Flower x={202} y={130} scale={1.35} color={palette.coral} />
       <Ball x={160} y={123} radius={11} />
-      <Stake x={90} y={139} scale={1.55} color={palette.red} capColor={palette.clubGreen} />
-      <Stake x={230} y={140} scale={1.55} color={palette.red} capColor={palette.clubGreen} />
+      <Stake x={90} y={139} scale={1.55} color={palette.blue} capColor={palette.clubGreen} />
+      <Stake x={230} y={140} scale={1.55} color={palette.blue} capColor={palette.clubGreen} />
     </>
   );
 }

@@ -1,10 +1,9 @@
-import { Circle, Path } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
 import { coursePalette as palette } from '../../../design-system/coursePalette';
 import {
   Backdrop,
   Ball,
   Curve,
-  DistantGreen,
   Flag,
   Golfer,
   GrassTuft,
@@ -89,23 +88,24 @@ export function SearchingScene() {
   );
 }
 
-/** A ball on the course side of a boundary fence. */
+/** A ball on the mown side of a boundary fence, with unmown land beyond it. */
 export function BoundaryFenceScene() {
   return (
     <>
-      <Backdrop />
-      <Path d="M204 76C250 80 290 78 320 72V170H176Z" fill={palette.outOfBounds} />
-      <DistantGreen x={102} y={86} />
-      <GrassTuft x={240} y={112} scale={0.7} color={palette.dryGrass} />
-      <GrassTuft x={274} y={148} color={palette.dryGrass} />
-      <Path d="M232 78L140 170H180L240 79Z" fill={palette.outOfBounds} />
-      <Path d="M200 76L232 78L140 170H130Z" fill={palette.fairway} />
-      <Path d="M230 55L140 104V112L230 58ZM230 68L140 140V149L230 71Z" fill={palette.ballShade} />
-      <Stake x={229} y={81} scale={0.7} color={palette.white} />
-      <Stake x={208} y={102} color={palette.white} />
-      <Stake x={180} y={130} scale={1.35} color={palette.white} />
-      <Stake x={140} y={170} scale={1.8} color={palette.white} />
-      <Ball x={162} y={122} radius={11} />
+      <Backdrop hills="valley" groundColor={palette.outOfBounds} />
+      {[52, 124, 200, 268].map((x) => (
+        <GrassTuft key={x} x={x} y={114} scale={0.95} color={palette.dryGrass} />
+      ))}
+      <Rect y={116} width={320} height={54} fill={palette.fairway} />
+      <Path d="M0 134Q160 124 320 130V146Q160 140 0 153Z" fill={palette.fairwayStripe} />
+      <Path d="M0 68H320V77H0ZM0 94H320V103H0Z" fill={palette.cream} />
+      <Path d="M0 75H320V77H0ZM0 101H320V103H0Z" fill={palette.pathEdge} />
+      {[20, 90, 160, 230, 300].map((x) => (
+        <Stake key={x} x={x} y={118} scale={1.4} color={palette.white} />
+      ))}
+      <Ball x={183} y={122} radius={13} />
+      <GrassTuft x={110} y={134} scale={0.55} color={palette.rough} />
+      <GrassTuft x={244} y={144} scale={0.5} color={palette.rough} />
     </>
   );
 }

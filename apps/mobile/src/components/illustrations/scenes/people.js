@@ -24,8 +24,8 @@ export function AdviceScene() {
       <Backdrop hills="ridge" />
       <Golfer x={104} y={146} scale={1.02} pose="pointing" outfit="red" />
       <Golfer x={216} y={146} pose="waiting" outfit="white" isMirrored />
-      <SpeechBubble x={158} y={40} />
-      <Curve d="M147 40h0.1M158 40h0.1M169 40h0.1" color={palette.clubGreen} width={6} />
+      <SpeechBubble x={150} y={38} scale={0.85} />
+      <Curve d="M140 38h0.1M150 38h0.1M160 38h0.1" color={palette.clubGreen} width={6} />
     </>
   );
 }
@@ -49,7 +49,7 @@ export function HandshakeScene() {
     <>
       <Backdrop hills="valley" />
       <Green x={160} y={132} />
-      <Flag x={240} y={120} scale={0.75} />
+      <Flag x={222} y={118} scale={0.7} />
       <Golfer x={127} y={144} scale={1.15} pose="shakingHands" outfit="blue" />
       <Golfer x={193} y={144} scale={1.15} pose="shakingHands" outfit="coral" isMirrored />
     </>
@@ -72,7 +72,7 @@ export function DisagreementScene() {
   );
 }
 
-/** A referee with a radio giving a golfer a ruling. */
+/** A referee with a rule book giving a golfer a ruling. */
 export function RefereeScene() {
   return (
     <>
@@ -80,8 +80,8 @@ export function RefereeScene() {
       <Placement x={116} y={145} scale={1.15}>
         <Golfer pose="ruling" outfit="referee" />
         <Rect x={1} y={-73} width={5} height={6} rx={1} fill={palette.yellow} />
-        <Rect x={-9} y={-68} width={11} height={15} rx={1.5} fill={palette.red} />
-        <Curve d="M-6 -64h5M-6 -61h5" color={palette.white} width={1} />
+        <Rect x={-9} y={-68} width={11} height={15} rx={1.5} fill={palette.cream} />
+        <Curve d="M-6 -64h5M-6 -61h5" color={palette.clubGreen} width={1} />
         <Circle cx={-5} cy={-54} r={2.5} fill={palette.skinTan} />
       </Placement>
       <Ball x={166} y={138} radius={6.5} />
@@ -97,12 +97,12 @@ export function MatchPlayScene() {
       <Backdrop />
       <Green x={160} y={130} scale={1.05} />
       <Flag x={158} y={126} scale={1.15} color={palette.yellow} />
-      <Golfer x={102} y={144} scale={1.1} pose="waiting" outfit="red" />
+      <Golfer x={102} y={144} scale={1.1} pose="waitingToPutt" outfit="red" />
       <Golfer
         x={218}
         y={144}
         scale={1.1}
-        pose="waiting"
+        pose="waitingToPutt"
         outfit="yellow"
         shirtColor={palette.blue}
         isMirrored
@@ -116,17 +116,10 @@ export function PartnersScene() {
   return (
     <>
       <Backdrop hills="valley" />
-      <Golfer x={96} y={141} pose="standing" outfit="red" />
-      <Golfer x={126} y={146} pose="cheering" outfit="coral" shirtColor={palette.red} />
-      <Golfer
-        x={224}
-        y={141}
-        pose="standing"
-        outfit="yellow"
-        shirtColor={palette.blue}
-        isMirrored
-      />
-      <Golfer x={194} y={146} pose="waiting" outfit="plum" shirtColor={palette.blue} isMirrored />
+      <Golfer x={92} y={141} outfit="red" />
+      <Golfer x={122} y={146} pose="waiting" outfit="coral" shirtColor={palette.red} />
+      <Golfer x={228} y={141} outfit="yellow" shirtColor={palette.blue} isMirrored />
+      <Golfer x={199} y={146} pose="waiting" outfit="plum" shirtColor={palette.blue} isMirrored />
     </>
   );
 }

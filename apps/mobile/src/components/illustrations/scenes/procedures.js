@@ -93,8 +93,8 @@ export function GolfSwingScene() {
     <>
       <Backdrop />
       <DistantGreen x={232} y={88} scale={0.8} />
-      <Curve d="M116 50C96 84 112 126 146 139" color={palette.white} width={2.4} opacity={0.7} />
-      <Golfer x={158} y={139} scale={0.98} pose="backswing" outfit="coral" />
+      <Curve d="M122 50C96 80 106 122 136 138" color={palette.white} width={2.4} opacity={0.7} />
+      <Golfer x={160} y={137} pose="backswing" outfit="blue" />
       <Ball x={162} y={144} radius={5} />
     </>
   );

@@ -63,12 +63,12 @@ export function MissedSwingScene() {
       <TeeBox x={160} y={130} />
       <TeeMarker x={216} y={117} scale={0.6} />
       <TeeMarker x={234} y={148} scale={0.7} />
-      <Golfer x={146} y={135} scale={1.1} pose="followThrough" outfit="red" />
       <Curve
-        d="M98 84C112 130 196 134 210 72M112 110C140 132 182 128 202 104"
+        d="M112 92C136 128 200 128 214 72M128 114C152 128 186 126 204 108"
         color={palette.white}
         opacity={0.8}
       />
+      <Golfer x={150} y={135} scale={1.08} pose="followThrough" outfit="red" />
       <TeePeg x={178} y={149} scale={0.6} />
       <Ball x={178} y={134} radius={6.5} hasShadow={false} />
     </>
@@ -97,7 +97,7 @@ export function TeeTimeScene() {
   return (
     <>
       <Backdrop hills="valley" />
-      <TeeBox x={190} y={132} scale={0.8} />
+      <TeeBox x={246} y={132} scale={0.8} />
       <TeeMarker x={252} y={124} scale={0.6} />
       <TeeMarker x={266} y={146} scale={0.7} />
       <Shadow x={124} y={144} radius={16} />
@@ -126,7 +126,7 @@ export function OrderOfPlayScene() {
       <DistantGreen x={226} y={90} scale={1.1} />
       <Trail d="M138 139Q200 132 224 95" />
       <Trail d="M196 103L220 93" />
-      <Golfer x={162} y={110} scale={0.7} pose="waiting" outfit="plum" />
+      <Golfer x={158} y={110} scale={0.7} pose="waiting" outfit="plum" />
       <Ball x={191} y={106} radius={4.5} />
       <Golfer x={92} y={145} scale={1.02} pose="waiting" outfit="yellow" />
       <Ball x={137} y={140} radius={6} />
