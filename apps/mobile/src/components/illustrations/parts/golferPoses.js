@@ -40,7 +40,7 @@ export const GOLFER_POSES = {
     farArm: [6, -75, 11, -61, 19, -49],
     club: { shaft: [19, -51, 25, -3], type: 'putter' },
   },
-  pointing: { ...STANDING, nearArm: HAND_ON_HIP, farArm: [6, -75, 20, -74, 34, -79] },
+  explaining: { ...STANDING, nearArm: HAND_ON_HIP, farArm: [6, -75, 12, -62, 26, -66] },
   ruling: {
     ...STANDING,
     headTilt: 10,

@@ -22,7 +22,7 @@ export function AdviceScene() {
   return (
     <>
       <Backdrop hills="ridge" />
-      <Golfer x={104} y={146} scale={1.02} pose="pointing" outfit="red" />
+      <Golfer x={112} y={146} scale={1.02} pose="explaining" outfit="red" />
       <Golfer x={216} y={146} pose="waiting" outfit="white" isMirrored />
       <SpeechBubble x={150} y={38} scale={0.85} />
       <Curve d="M140 38h0.1M150 38h0.1M160 38h0.1" color={palette.clubGreen} width={6} />
