@@ -1,0 +1,115 @@
+import { buildDropAtBall, buildEmbeddedRelief } from '../procedures/dropping';
+import { buildNearestRelief } from '../procedures/nearestRelief';
+import { buildPlayAsItLies } from '../procedures/placing';
+import { OPEN_HOLE, WIDE_FAIRWAY } from './commonSettings';
+
+const CONDITION_OUTLINE = '156,84 206,80 226,122 214,176 162,182 138,134';
+const RIGHT_HANDED_LABELS = { oneClubLength: '76,188', nearestPoint: '70,70' };
+const LEFT_HANDED_LABELS = { oneClubLength: '286,188', nearestPoint: '290,66' };
+
+const CART_PATH = {
+  hole: '172,32',
+  surfaces: {
+    fairway: '110,-20 240,-20 236,50 140,70 128,160 134,290 10,290 16,150 60,60',
+    // The convex part of `path` beside the ball. The bend above it is nearer the hole.
+    straightPath: '160,120 200,122 200,260 160,260',
+    path: '160,300 160,170 160,72 290,64 420,58 420,94 290,100 200,104 200,140 200,300',
+  },
+  objects: { tree: '22,30 334,24', smallTree: '50,12 302,14' },
+  ball: '183,146',
+};
+
+/** Defines relief from the surface `condition`, which lies in the fairway and holds the ball. */
+function defineNearestRelief({ condition, outline = CONDITION_OUTLINE, objects, labelKey }) {
+  return {
+    setting: {
+      ...OPEN_HOLE,
+      surfaces: { fairway: WIDE_FAIRWAY, [condition]: outline },
+      objects: { ...OPEN_HOLE.objects, ...objects },
+      ball: '178,122',
+    },
+    procedure: buildNearestRelief,
+    options: { condition },
+    labels: { ...RIGHT_HANDED_LABELS, [labelKey]: '294,138 198,138' },
+    leftHandedLabels: { ...LEFT_HANDED_LABELS, [labelKey]: '68,138 162,138' },
+  };
+}
+
+/** Diagrams for a free drop in the general area (Rules 13.1f, 15.2 and 16). */
+export const FREE_RELIEF_DIAGRAMS = {
+  'play-path': {
+    setting: CART_PATH,
+    procedure: buildPlayAsItLies,
+    labels: { playAsItLies: '276,160' },
+  },
+  'nearest-relief-path': {
+    setting: CART_PATH,
+    procedure: buildNearestRelief,
+    options: { condition: 'straightPath' },
+    labels: { oneClubLength: '64,199', nearestPoint: '90,96' },
+    leftHandedLabels: { oneClubLength: '294,199', nearestPoint: '274,96' },
+  },
+  'nearest-relief-ground-under-repair': defineNearestRelief({
+    condition: 'groundUnderRepair',
+    objects: { soil: '190,102 164,146 192,160' },
+    labelKey: 'groundUnderRepair',
+  }),
+  'nearest-relief-puddle': defineNearestRelief({
+    condition: 'puddle',
+    objects: { ripple: '190,102 170,152 194,162' },
+    labelKey: 'temporaryWater',
+  }),
+  'nearest-relief-animal-hole': defineNearestRelief({
+    condition: 'dugSoil',
+    outline: '166,104 194,102 206,130 198,164 166,166 154,134',
+    objects: { burrow: '180,144' },
+    labelKey: 'animalHole',
+  }),
+  'nearest-relief-dangerous-animal': defineNearestRelief({
+    condition: 'dangerZone',
+    outline: '163,92 197,92 221,116 221,150 197,174 163,174 139,150 139,116',
+    objects: { snake: '180,152' },
+    labelKey: 'danger',
+  }),
+  'nearest-relief-no-play-zone': defineNearestRelief({
+    condition: 'noPlayZone',
+    objects: { flowers: '172,100 200,108 158,128 202,152 174,158' },
+    labelKey: 'noPlayZone',
+  }),
+  'nearest-relief-wrong-green': defineNearestRelief({
+    condition: 'wrongGreen',
+    outline: '148,86 212,84 236,132 220,198 146,200 124,138',
+    objects: { otherFlag: '182,176' },
+    labelKey: 'wrongGreen',
+  }),
+  'nearest-relief-ball-not-found': {
+    setting: {
+      ...OPEN_HOLE,
+      surfaces: {
+        fairway: WIDE_FAIRWAY,
+        groundUnderRepair: '110,76 250,72 284,106 256,140 104,142 78,108',
+      },
+      objects: { ...OPEN_HOLE.objects, soil: '124,100 160,92 236,112' },
+      flight: '130,230 160,150 200,102',
+      isBallLost: true,
+    },
+    procedure: buildNearestRelief,
+    options: { condition: 'groundUnderRepair', crossed: 'groundUnderRepair' },
+    labels: { oneClubLength: '274,199', nearestPoint: '290,158', lastCrossing: '76,112' },
+    leftHandedLabels: { nearestPoint: '64,158' },
+  },
+  'embedded-relief': {
+    setting: {
+      ...OPEN_HOLE,
+      objects: { ...OPEN_HOLE.objects, pitchMark: '172,116' },
+      ball: '172,116',
+    },
+    procedure: buildEmbeddedRelief,
+    labels: { oneClubLength: '250,192', behindBall: '274,104' },
+  },
+  'beneath-movable-obstruction': {
+    setting: { ...OPEN_HOLE, objects: { ...OPEN_HOLE.objects, towel: '172,120' }, ball: '172,126' },
+    procedure: buildDropAtBall,
+    labels: { oneClubLength: '250,190', belowBall: '274,100' },
+  },
+};

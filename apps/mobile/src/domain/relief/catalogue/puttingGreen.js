@@ -1,0 +1,88 @@
+import { buildNearestRelief, buildReliefOnGreen } from '../procedures/nearestRelief';
+import { buildPlaceAtBall, buildReplacement, buildReplayedPutt } from '../procedures/placing';
+
+function createGreenSetting({ surfaces, ...overrides }) {
+  return {
+    hole: '179,44',
+    surfaces: {
+      fringe: '10,40 110,-16 260,-12 356,50 350,180 240,240 90,234 0,160',
+      green: '24,46 114,-2 256,2 342,56 336,174 236,226 94,220 14,156',
+      ...surfaces,
+    },
+    ...overrides,
+  };
+}
+
+/** Diagrams for a ball on or beside the putting green (Rules 13, 14.6c, 15.2a and 16.1d). */
+export const PUTTING_GREEN_DIAGRAMS = {
+  'replace-green': {
+    setting: createGreenSetting({ ball: '140,134' }),
+    procedure: buildReplacement,
+    options: { movedTo: '222,138' },
+    labels: { originalSpot: '140,178' },
+  },
+  'replace-on-lip': {
+    setting: createGreenSetting({ hole: '179,104', scale: 3, ball: '163,110' }),
+    procedure: buildPlaceAtBall,
+    labels: { placeHere: '140,156' },
+  },
+  'replay-putt': {
+    setting: createGreenSetting({
+      objects: { towel: '186,82' },
+      flight: '220,180 210,136 194,106',
+    }),
+    procedure: buildReplayedPutt,
+    labels: { previousStroke: '130,196' },
+  },
+  'beneath-movable-obstruction-on-green': {
+    setting: createGreenSetting({ objects: { towel: '160,134' }, ball: '160,136' }),
+    procedure: buildPlaceAtBall,
+    labels: { placeHere: '262,150' },
+  },
+  'nearest-relief-on-green': {
+    setting: createGreenSetting({
+      surfaces: { puddle: '168,90 214,86 238,104 222,126 174,128 158,108' },
+      objects: { ripple: '208,100 200,115' },
+      ball: '186,176',
+    }),
+    procedure: buildReliefOnGreen,
+    options: { condition: 'puddle', includesLineOfPlay: true },
+    labels: { placeHere: '72,126', temporaryWater: '292,144 222,114' },
+  },
+  'nearest-relief-animal-on-green': {
+    setting: createGreenSetting({
+      surfaces: { dangerZone: '162,100 198,100 224,126 224,162 198,188 162,188 136,162 136,126' },
+      objects: { snake: '180,164' },
+      ball: '178,132',
+    }),
+    procedure: buildReliefOnGreen,
+    options: { condition: 'dangerZone' },
+    labels: { placeHere: '74,178', danger: '294,144 206,144' },
+    leftHandedLabels: { placeHere: '286,178', danger: '66,144 154,144' },
+  },
+  'nearest-relief-no-play-zone-on-green': {
+    setting: createGreenSetting({
+      surfaces: { noPlayZone: '158,104 202,104 216,136 204,184 156,184 144,136' },
+      objects: { flowers: '164,120 196,124 168,166 194,162' },
+      ball: '178,142',
+    }),
+    procedure: buildReliefOnGreen,
+    options: { condition: 'noPlayZone', includesLineOfPlay: true },
+    labels: { placeHere: '78,182', noPlayZone: '290,146 202,146' },
+    leftHandedLabels: { placeHere: '282,182', noPlayZone: '70,146 158,146' },
+  },
+  'nearest-relief-sprinkler': {
+    setting: createGreenSetting({
+      hole: '179,36',
+      surfaces: {
+        fringe: '10,-40 348,-40 366,110 330,270 30,270 -8,110',
+        green: '50,-30 308,-30 316,60 240,102 120,102 42,60',
+        sprinkler: '173,109 191,109 191,127 173,127',
+      },
+      ball: '182,164',
+    }),
+    procedure: buildNearestRelief,
+    options: { condition: 'sprinkler', includesLineOfPlay: true },
+    labels: { oneClubLength: '226,200', nearestPoint: '84,120', sprinkler: '268,120 188,118' },
+  },
+};
