@@ -1,0 +1,49 @@
+import { buildDocuments } from './buildDocuments';
+import { normalizeText } from './normalizeText';
+import { compileVocabulary } from './vocabulary';
+
+const DOCUMENT_SEPARATOR = '\f';
+
+const indexByContent = new WeakMap();
+
+/**
+ * Joins one field of all documents into a single string, so that normalising and scanning it are
+ * native calls. A passage is a title, a body or one keyword phrase: passage `i` starts at
+ * `offsets[i]` and belongs to document `documentIndexes[i]`.
+ */
+function buildField(values, passageSeparator = DOCUMENT_SEPARATOR) {
+  const text = normalizeText(values.join(DOCUMENT_SEPARATOR));
+  const offsets = [0];
+  const documentIndexes = [];
+  let offset = 0;
+  text.split(DOCUMENT_SEPARATOR).forEach((value, documentIndex) => {
+    value.split(passageSeparator).forEach((passage) => {
+      offset += passage.length + 1;
+      offsets.push(offset);
+      documentIndexes.push(documentIndex);
+    });
+  });
+  return { text, offsets, documentIndexes };
+}
+
+function buildSearchIndex(content) {
+  const documents = buildDocuments(content);
+  const keywordLists = documents.map(({ keywords = '' }) => keywords.split(', ').join(','));
+  return {
+    documents,
+    vocabulary: compileVocabulary(content.search),
+    fields: {
+      title: buildField(documents.map(({ title }) => title)),
+      keywords: buildField(keywordLists, ','),
+      body: buildField(documents.map(({ text, context = '' }) => `${text}\n${context}`)),
+    },
+    wordCache: new Map(),
+    matchCache: new Map(),
+  };
+}
+
+/** Returns the normalised text and vocabulary of `content`, built on first use. */
+export function getSearchIndex(content) {
+  if (!indexByContent.has(content)) indexByContent.set(content, buildSearchIndex(content));
+  return indexByContent.get(content);
+}

@@ -1,0 +1,46 @@
+import { findOccurrences } from './findOccurrences';
+import { getCached } from './getCached';
+
+// A mention in a body says less about a document's subject than a title or keyword does.
+const BODY_FREQUENCY_WEIGHT = 0.5;
+
+/** Returns the best occurrence of any of `forms` in each passage of the field. */
+function matchField(vocabulary, forms, { text, offsets, documentIndexes }) {
+  const matchesByPassage = new Map();
+  forms.forEach((form) => {
+    let passageIndex = 0;
+    findOccurrences(vocabulary, form, text).forEach(({ start, end, quality }) => {
+      while (offsets[passageIndex + 1] <= start) passageIndex += 1;
+      const strength = quality * form.weight;
+      if (strength > (matchesByPassage.get(passageIndex)?.strength ?? 0)) {
+        const documentIndex = documentIndexes[passageIndex];
+        matchesByPassage.set(passageIndex, { passageIndex, documentIndex, start, end, strength });
+      }
+    });
+  });
+  return Array.from(matchesByPassage.values());
+}
+
+function computeIdf(documentCount, { title, keywords, body }) {
+  const subjectCount = new Set(title.concat(keywords).map((match) => match.documentIndex)).size;
+  return Math.log(1 + documentCount / (2 + subjectCount + BODY_FREQUENCY_WEIGHT * body.length));
+}
+
+/**
+ * Scans every field for `concept`. The result is cached, so a keystroke scans only for the word
+ * that it changed.
+ * @returns {{ idf: number, title: object[], keywords: object[], body: object[] }} The inverse
+ * document frequency, and the matches in each field.
+ */
+export function matchConcept({ documents, fields, vocabulary, matchCache }, { key, forms }) {
+  return getCached(matchCache, key, () => {
+    // A single letter starts a word in almost every document, so it is matched in titles only.
+    const longForms = forms.filter(({ stem }) => !/^[a-z]$/.test(stem));
+    const matches = {
+      title: matchField(vocabulary, forms, fields.title),
+      keywords: matchField(vocabulary, longForms, fields.keywords),
+      body: matchField(vocabulary, longForms, fields.body),
+    };
+    return { ...matches, idf: computeIdf(documents.length, matches) };
+  });
+}

@@ -1,0 +1,97 @@
+import { getCached } from './getCached';
+import { isCjk, isHangul, normalizeText, splitWords } from './normalizeText';
+import { parseRuleNumber } from './parseRuleNumber';
+import { resolveLatinWord } from './resolveLatinWord';
+import { segmentCjkRun } from './segmentCjkRun';
+import { getSynonymKey, stemWord } from './vocabulary';
+
+const MAX_QUERY_LENGTH = 800;
+const MAX_CONCEPT_COUNT = 40;
+const MAX_SYNONYM_WORD_COUNT = 5;
+const SYNONYM_WEIGHT = 0.9;
+
+function normalizeQuery({ characterVariants }, query) {
+  const characters = query.trimStart().slice(0, MAX_QUERY_LENGTH).split('');
+  return normalizeText(
+    characters.map((character) => characterVariants[character] ?? character).join(''),
+  );
+}
+
+function resolveWord(index, word, isIncomplete) {
+  const resolve = isCjk(word) ? segmentCjkRun : resolveLatinWord;
+  return getCached(index.wordCache, `${word}:${isIncomplete}`, () =>
+    resolve(index, word, isIncomplete),
+  );
+}
+
+/** Groups `words` into the longest phrases that have synonyms, and single words otherwise. */
+function groupPhrases(vocabulary, words) {
+  const phrases = [];
+  let start = 0;
+  while (start < words.length) {
+    const phraseWords = words.slice(start, start + MAX_SYNONYM_WORD_COUNT);
+    const getSynonyms = () => vocabulary.synonymsByKey.get(getSynonymKey(vocabulary, phraseWords));
+    while (phraseWords.length > 1 && !getSynonyms()) phraseWords.pop();
+    phrases.push({ text: phraseWords.join(' '), synonyms: getSynonyms() ?? [] });
+    start += phraseWords.length;
+  }
+  return phrases;
+}
+
+/** Returns the strings to scan for. Korean spacing is optional, so each spacing is one of them. */
+function listStems(vocabulary, phrase) {
+  if (isHangul(phrase) && phrase.length > 2) {
+    const joined = phrase.split(' ').join('');
+    const insertSpace = (_, offset) => `${joined.slice(0, offset)} ${joined.slice(offset)}`.trim();
+    return [phrase, ...joined.split('').map(insertSpace)];
+  }
+  const lastWordStart = phrase.lastIndexOf(' ') + 1;
+  const stem = phrase.slice(0, lastWordStart) + stemWord(vocabulary, phrase.slice(lastWordStart));
+  // "dropped" has the stem "drop", but the short stem of "putted" is not "put".
+  const hasDoubledEnding = stem !== phrase && /[a-z]{3}([a-z])\1$/.test(stem);
+  return hasDoubledEnding ? [stem, stem.slice(0, -1)] : [stem];
+}
+
+function buildConcept(vocabulary, { text, synonyms }, isIncomplete) {
+  const formsByStem = new Map();
+  const addForms = (phrase, weight, prefix) => {
+    listStems(vocabulary, phrase).forEach((stem) =>
+      formsByStem.set(stem, { stem, weight, prefix }),
+    );
+  };
+  synonyms.forEach((synonym) => addForms(synonym, SYNONYM_WEIGHT));
+  addForms(text, 1, isIncomplete ? text : undefined);
+  return { key: `${text}:${isIncomplete}`, forms: [...formsByStem.values()] };
+}
+
+function buildConcepts(vocabulary, phrases, endsIncomplete) {
+  const isMeaningful = ({ text }) => !vocabulary.stopWords.has(text) && !/^[a-z]$/.test(text);
+  // A lone stop word may be the start of another word, as "for" is of "fore".
+  const selectedPhrases = phrases.length === 1 ? phrases : phrases.filter(isMeaningful);
+  const conceptsByStem = new Map();
+  selectedPhrases.forEach((phrase) => {
+    const isIncomplete = endsIncomplete && phrase === phrases[phrases.length - 1];
+    const concept = buildConcept(vocabulary, phrase, isIncomplete);
+    // Synonyms and inflections share their first stem, so a repeated idea counts once.
+    const [{ stem }] = concept.forms;
+    if (!conceptsByStem.has(stem)) conceptsByStem.set(stem, concept);
+  });
+  return [...conceptsByStem.values()].slice(0, MAX_CONCEPT_COUNT);
+}
+
+/**
+ * Parses `query` into a rule number and concepts. A concept is one word or phrase of the query with
+ * all the forms that count as a match for it. The last word also matches as a prefix.
+ * @returns {{ ruleIds: string[], concepts: { key: string, forms: object[] }[] }}
+ */
+export function parseQuery(index, query) {
+  const { vocabulary } = index;
+  const { ruleIds, text } = parseRuleNumber(vocabulary, normalizeQuery(vocabulary, query));
+  const typedWords = splitWords(text);
+  const endsIncomplete = splitWords(text.slice(-1)).length > 0;
+  const words = typedWords.flatMap((word, wordIndex) =>
+    resolveWord(index, word, endsIncomplete && wordIndex === typedWords.length - 1),
+  );
+  const phrases = groupPhrases(vocabulary, words);
+  return { ruleIds, concepts: buildConcepts(vocabulary, phrases, endsIncomplete) };
+}

@@ -1,0 +1,36 @@
+import { splitWords } from './normalizeText';
+
+// Rule, then optionally section, letter and a clause in brackets: "17", "17 1 d", "17.1d(2)".
+const RULE_NUMBER_PATTERN =
+  /(^|\D)(2[0-5]|1\d|[1-9])(?:[ .,]*([1-9])(?:[ .]*([a-n])(?![a-z]))?(?: ?\(\d\)?)?)?(?![a-z\d])/g;
+
+function isRuleReference({ ruleWords }, numberText, textBefore, textAfter) {
+  const wordsBefore = splitWords(textBefore);
+  return (
+    /\d\.\d[a-n]/.test(numberText) ||
+    ruleWords.some((ruleWord) => textBefore.trimEnd().endsWith(ruleWord)) ||
+    [...wordsBefore, ...splitWords(textAfter)].every((word) => ruleWords.includes(word))
+  );
+}
+
+/**
+ * Extracts a rule number from `normalizedQuery`. A number counts if it stands alone, follows a word
+ * for "rule" or has the full form "17.1d", so "14 clubs" and "handicap 12.3" remain text.
+ * @returns {{ ruleIds: string[], text: string }} The id and its ancestors, and the remaining text.
+ */
+export function parseRuleNumber(vocabulary, normalizedQuery) {
+  for (const match of normalizedQuery.matchAll(RULE_NUMBER_PATTERN)) {
+    const [numberText, boundary, rule, section, letter] = match;
+    const textBefore = normalizedQuery.slice(0, match.index) + boundary;
+    const textAfter = normalizedQuery.slice(match.index + numberText.length);
+    if (isRuleReference(vocabulary, numberText, textBefore, textAfter)) {
+      const ids = [letter && `${rule}.${section}${letter}`, section && `${rule}.${section}`, rule];
+      const words = splitWords(`${textBefore} ${textAfter}`);
+      return {
+        ruleIds: ids.filter(Boolean),
+        text: words.filter((word) => !vocabulary.ruleWords.includes(word)).join(' '),
+      };
+    }
+  }
+  return { ruleIds: [], text: normalizedQuery };
+}
