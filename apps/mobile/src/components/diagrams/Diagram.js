@@ -8,6 +8,7 @@ import { getDiagramLayout } from '../../domain/relief/diagramLayouts';
 import { DIAGRAM_HEIGHT, DIAGRAM_WIDTH } from '../../domain/relief/dimensions';
 import CourseLayer from './CourseLayer';
 import DiagramLabel from './DiagramLabel';
+import ReliefArea from './ReliefArea';
 import RulingLayer from './RulingLayer';
 
 /** The top view of the ruling `id`, one of `DIAGRAM_IDS`, at the full width of its parent. */
@@ -18,8 +19,12 @@ function Diagram({ id, handedness = 'right' }) {
     <View style={styles.container} accessible role="img" aria-label={t(`descriptions.${id}`)}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${DIAGRAM_WIDTH} ${DIAGRAM_HEIGHT}`}>
         <G strokeLinecap="round" strokeLinejoin="round">
-          <CourseLayer course={layout.course} />
-          <RulingLayer layout={layout} />
+          <CourseLayer course={layout.course}>
+            {layout.reliefArea.length > 0 && (
+              <ReliefArea polygons={layout.reliefArea} hatchLines={layout.hatchLines} />
+            )}
+          </CourseLayer>
+          <RulingLayer lines={layout.lines} golfer={layout.golfer} markers={layout.markers} />
         </G>
       </Svg>
       {layout.labels.map(({ key, kind, center, alignment }) => (

@@ -73,22 +73,18 @@ export const MARKER_SPRITES = {
   landingPoint: { dot: { d: formatEllipse(0, 0, 5), fill: palette.ink, ...WHITE_LINE } },
 };
 
-/** The area of stance and swing of a right-handed golfer, with the ball at the origin. */
-export const STANCE_SPRITE = {
-  area: { d: `M${STANCE_OUTLINE}Z`, fill: palette.white, fillOpacity: 0.3 },
-};
-
 /** A right-handed golfer from above who aims up the diagram, with the ball at the origin. */
 export const GOLFER_SPRITE = {
-  shoes: { d: 'M-39-11L-28-13M-39 11L-28 13', stroke: palette.white, strokeWidth: 5.5 },
-  club: { d: 'M-22 0H-4', stroke: palette.charcoal, strokeWidth: 1.8 },
-  arms: { d: 'M-36-9L-21 0-36 9', stroke: palette.skinTan, strokeWidth: 3.8 },
-  shoulders: { d: 'M-35-9Q-45-11-43 0-45 11-35 9', stroke: palette.navy, strokeWidth: 8 },
-  capPeak: { d: formatEllipse(-32.5, 0, 4.6, 4.4), fill: palette.blue },
+  stanceArea: { d: `M${STANCE_OUTLINE}Z`, fill: palette.white, fillOpacity: 0.2 },
+  shoes: { d: 'M-45-11L-37-13.5M-45 11L-37 13.5', stroke: palette.charcoal, strokeWidth: 4.6 },
+  club: { d: 'M-30 0H-4', stroke: palette.charcoal, strokeWidth: 1.6 },
+  arms: { d: 'M-43-8.5L-29 0-43 8.5', stroke: palette.skinTan, strokeWidth: 3.2 },
+  shoulders: { d: 'M-43-8Q-51-9-50 0-51 9-43 8', stroke: palette.blue, strokeWidth: 7.5 },
+  capPeak: { d: formatEllipse(-41, 0, 4.4, 4), fill: palette.charcoal },
   cap: {
-    d: formatEllipse(-37.5, 0, 5.8),
-    fill: palette.cream,
-    stroke: palette.navy,
+    d: formatEllipse(-45.5, 0, 5.2),
+    fill: palette.navy,
+    stroke: palette.white,
     strokeWidth: 0.8,
   },
 };

@@ -1,12 +1,22 @@
 import { coursePalette as palette } from '../../design-system/coursePalette';
 import { TEE_MARKER_RADIUS } from '../../domain/relief/dimensions';
+import { createRange } from '../../domain/relief/geometry/curves';
+import { movePoint } from '../../domain/relief/geometry/points';
 import { formatEllipse } from './pathData';
 
 const SHADOW = { fill: palette.ink, fillOpacity: 0.16 };
+const TOWEL_OUTLINE = 'M-27-12L21-19 27 12-21 19Z';
 const SNAKE_BODY = 'M-22 4C-16 12-10 8-8 1S0-8 3 0 13 8 16-2';
 
 function formatCircles(circles) {
   return circles.map(([x, y, radius]) => formatEllipse(x, y, radius)).join('');
+}
+
+function formatRing(circleCount, ringRadius, circleRadius) {
+  return createRange(circleCount)
+    .map((index) => movePoint({ x: 0, y: 0 }, (2 * Math.PI * index) / circleCount, ringRadius))
+    .map(({ x, y }) => formatEllipse(Math.round(x), Math.round(y), circleRadius))
+    .join('');
 }
 
 function createTree(radius) {
@@ -38,7 +48,12 @@ export const OBJECT_SPRITES = {
   otherFlag: createFlag(palette.blue),
   smallTree: createTree(14),
   tree: createTree(19),
-  largeTree: createTree(36),
+  largeTree: {
+    shadow: { d: formatEllipse(6, 8, 38), ...SHADOW },
+    crown: { d: formatRing(8, 24, 14) + formatEllipse(0, 0, 24), fill: palette.treeDark },
+    top: { d: formatRing(6, 14, 10) + formatEllipse(0, 0, 14), fill: palette.treeLight },
+    highlight: { d: formatEllipse(-5, -7, 8), fill: palette.treeHighlight },
+  },
   redStake: createStake(palette.red),
   yellowStake: createStake(palette.yellow),
   whiteStake: createStake(palette.white),
@@ -80,12 +95,7 @@ export const OBJECT_SPRITES = {
   },
   flowers: {
     petals: {
-      d: formatCircles([
-        [-3, 0, 2.6],
-        [3, 0, 2.6],
-        [0, -3, 2.6],
-        [0, 3, 2.6],
-      ]),
+      d: formatRing(4, 3, 2.5),
       fill: palette.coral,
     },
     center: { d: formatEllipse(0, 0, 1.8), fill: palette.yellow },
@@ -117,9 +127,17 @@ export const OBJECT_SPRITES = {
   downhillMark: {
     chevrons: { d: 'M-6-6L0-1 6-6M-6 1L0 6 6 1', stroke: palette.treeDark, strokeWidth: 2 },
   },
+  removedObject: {
+    outline: {
+      d: TOWEL_OUTLINE,
+      stroke: palette.blueShade,
+      strokeWidth: 1.6,
+      strokeDasharray: [4, 4],
+    },
+  },
   towel: {
     cloth: {
-      d: 'M-27-12L21-19 27 12-21 19Z',
+      d: TOWEL_OUTLINE,
       fill: palette.blue,
       stroke: palette.blue,
       strokeWidth: 3,

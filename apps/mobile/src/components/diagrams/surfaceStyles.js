@@ -28,10 +28,13 @@ export const SURFACE_STYLES = {
   noPlayZone: { fill: palette.treeLight, stroke: palette.white, strokeWidth: 2.5 },
   dangerZone: {
     fill: palette.orange,
-    fillOpacity: 0.5,
+    fillOpacity: 0.8,
     stroke: palette.soilDark,
     strokeWidth: 1.5,
     strokeDasharray: [4, 5],
   },
   droppingZone: { fill: 'none', stroke: palette.white, strokeWidth: 7 },
 };
+
+/** Colour of the mowing stripes, by kind of surface. */
+export const STRIPE_COLORS = { fairway: palette.fairwayStripe, green: palette.greenStripe };

@@ -15,11 +15,12 @@ import { parsePoint, parsePoints } from './geometry/points';
  * @property {boolean} [isBallLost] Whether the position of the ball is only an estimate.
  * @property {string} [flight] Start, control point and end of the previous stroke.
  * @property {string} [earlierFlight] The same for the stroke before `flight`.
- * @property {number} [scale] Below 1 for a view from farther away.
+ * @property {number} [scale] Size of objects and club-lengths; below 1 for a distant view.
  */
 
 const DEFAULT_GREEN = '-54,-12 -22,-28 26,-26 56,-8 50,20 8,30 -44,24';
 const STRAIGHT_EDGED_KINDS = ['outOfBounds', 'boundaryLine', 'fence', 'teeingArea', 'straightPath'];
+const STRIPED_KINDS = ['fairway', 'green'];
 const FLIGHT_SEGMENT_COUNT = 16;
 const VERTICES_PER_STAKE = 8;
 
@@ -68,11 +69,17 @@ export function buildCourse(setting, handedness) {
     scale,
     clubLength: CLUB_LENGTH * scale,
     surfaces: { ...surfaces, green: surfaces.green ?? createGreen(hole, scale) },
-    stripes: surfaces.fairway ? createStripes(surfaces.fairway) : [],
+    stripes: Object.fromEntries(
+      STRIPED_KINDS.filter((kind) => surfaces[kind]).map((kind) => [
+        kind,
+        createStripes(surfaces[kind]),
+      ]),
+    ),
     objects: {
       ...mapValues(objects, parsePoints),
       redStake: getStakePositions(surfaces.redPenaltyArea),
       yellowStake: getStakePositions(surfaces.yellowPenaltyArea),
+      flag: [hole],
     },
     ball: ball ? parsePoint(ball) : flight?.[FLIGHT_SEGMENT_COUNT],
     isBallLost,

@@ -6,7 +6,7 @@ import { sumConvexPolygons } from './geometry/polygons';
  * Convex outline of the stance and swing of a right-handed golfer who aims up the diagram at a
  * ball on the origin, and therefore stands to its left.
  */
-export const STANCE_OUTLINE = '4,-8 4,8 -8,17 -42,17 -49,9 -49,-9 -42,-17 -8,-17';
+export const STANCE_OUTLINE = '4,-8 4,8 -8,17 -47,17 -54,9 -54,-9 -47,-17 -8,-17';
 
 /**
  * Returns the clockwise rotation of `STANCE_OUTLINE`, in radians, for a stroke from `ball` to

@@ -21,10 +21,11 @@ const REFERENCE_LABEL_KEYS = [
 
 const ARC_END_VERTEX_COUNT = 3;
 const RADIUS_TOLERANCE = 1e-6;
+const GOLFER_CLEARANCE = 28;
 const LEADER_INSET = 10;
 
 /** Returns the vertex on the outer arc of the relief area, clear of its ends, closest to `target`. */
-function findRadiusEnd({ reliefArea, referencePoint, radius }, target) {
+function findRadiusEnd({ reliefArea, referencePoint, radius, golfer }, target) {
   const isOnArc = (point) => getDistance(referencePoint, point) > radius - RADIUS_TOLERANCE;
   const candidates = reliefArea.flatMap((polygon) => {
     const arcFlags = polygon.map(isOnArc);
@@ -36,7 +37,8 @@ function findRadiusEnd({ reliefArea, referencePoint, radius }, target) {
         arcFlags[(index + vertexCount - ARC_END_VERTEX_COUNT) % vertexCount],
     );
   });
-  return findClosestPoint(candidates, target);
+  const isVisible = (point) => !golfer || point.y > referencePoint.y + GOLFER_CLEARANCE;
+  return findClosestPoint(candidates.filter(isVisible), target);
 }
 
 function findRulingTarget(key, center, ruling) {

@@ -1,6 +1,6 @@
 import { intersectPolygons, subtractPolygon } from './geometry/clipping';
 import { createCircle, createRange } from './geometry/curves';
-import { getAngle, getDistance, movePoint } from './geometry/points';
+import { getAngle, getDistance, interpolatePoint, movePoint } from './geometry/points';
 
 // An odd count puts the midpoint of a segment on the reference point. A vertex there could lie
 // exactly on the edge of an excluded area, which is a degenerate case for clipping.
@@ -20,6 +20,12 @@ export function createEqualDistanceArc(hole, point, halfLength = Infinity) {
   return createRange(ARC_SEGMENT_COUNT + 1).map((index) =>
     movePoint(hole, startAngle + index * angleStep, vertexDistance),
   );
+}
+
+/** Returns the polygon of ground nearer `hole` than `point`, for `halfLength` to each side. */
+export function createNearerArea(hole, point, halfLength = Infinity) {
+  const oppositePoint = interpolatePoint(point, hole, 2);
+  return createEqualDistanceArc(hole, point, halfLength).concat(oppositePoint);
 }
 
 /** Returns the polygons that cover `polygons` outside all of `excludedAreas`. */
@@ -42,9 +48,9 @@ export function createReliefArea({
   excludedAreas = [],
 }) {
   const circle = createCircle(referencePoint, radius);
-  const nearerSector = createEqualDistanceArc(hole, referencePoint, 2 * radius).concat(hole);
+  const nearerArea = createNearerArea(hole, referencePoint, 2 * radius);
   return excludeAreas(requiredArea ? intersectPolygons(circle, requiredArea) : [circle], [
-    nearerSector,
+    nearerArea,
     ...excludedAreas,
   ]);
 }

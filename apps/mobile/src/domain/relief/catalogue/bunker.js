@@ -20,8 +20,8 @@ function defineNearestRelief(condition, objects) {
     ),
     procedure: buildNearestRelief,
     options: { condition, within: 'bunker' },
-    labels: { oneClubLength: '84,186', nearestPoint: '66,66' },
-    leftHandedLabels: { oneClubLength: '280,186', nearestPoint: '292,66' },
+    labels: { oneClubLength: '84,186', nearestPoint: '66,60' },
+    leftHandedLabels: { oneClubLength: '280,186', nearestPoint: '292,60' },
   };
 }
 
@@ -44,16 +44,16 @@ export const BUNKER_DIAGRAMS = {
     labels: { oneClubLength: '296,160', ballSpot: '270,96', dropOnLine: '80,150' },
   },
   'lateral-in-bunker': {
-    setting: createBunkerSetting({ bunker: MEDIUM_BUNKER }, { ball: '184,92' }),
+    setting: createBunkerSetting({ bunker: MEDIUM_BUNKER }, { ball: '166,114' }),
     procedure: buildDropAtBall,
     options: { clubLengths: 2, within: 'bunker' },
-    labels: { twoClubLengths: '294,184', ballSpot: '294,42' },
+    labels: { twoClubLengths: '294,180', ballSpot: '294,54' },
   },
   'back-on-line-behind-bunker': {
     setting: createBunkerSetting({ bunker: SMALL_BUNKER }, { ball: '183,90' }),
     procedure: buildBackOnLine,
     options: { distanceBack: 77, excluded: 'bunker' },
-    labels: { oneClubLength: '296,176', ballSpot: '274,94', dropOnLine: '80,168' },
+    labels: { oneClubLength: '296,176', ballSpot: '294,108', dropOnLine: '80,168' },
   },
   'nearest-relief-flooded-bunker': defineNearestRelief('puddle', {
     ripple: '190,102 170,152 194,162',

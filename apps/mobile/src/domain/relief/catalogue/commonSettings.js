@@ -24,6 +24,6 @@ export function createCreekSetting(penaltyAreaKind) {
       [penaltyAreaKind]: CREEK_OUTLINE,
     },
     objects: { tree: '28,28', smallTree: '58,14' },
-    flight: '66,166 140,128 230,90',
+    flight: '-4,176 120,150 212,92',
   };
 }

@@ -4,19 +4,19 @@ import { buildPlayAsItLies } from '../procedures/placing';
 import { OPEN_HOLE, WIDE_FAIRWAY } from './commonSettings';
 
 const CONDITION_OUTLINE = '156,84 206,80 226,122 214,176 162,182 138,134';
-const RIGHT_HANDED_LABELS = { oneClubLength: '76,188', nearestPoint: '70,70' };
-const LEFT_HANDED_LABELS = { oneClubLength: '286,188', nearestPoint: '290,66' };
+const RIGHT_HANDED_LABELS = { oneClubLength: '76,188', nearestPoint: '70,56' };
+const LEFT_HANDED_LABELS = { oneClubLength: '286,188', nearestPoint: '290,56' };
 
 const CART_PATH = {
   hole: '172,32',
   surfaces: {
     fairway: '110,-20 240,-20 236,50 140,70 128,160 134,290 10,290 16,150 60,60',
     // The convex part of `path` beside the ball. The bend above it is nearer the hole.
-    straightPath: '160,120 200,122 200,260 160,260',
-    path: '160,300 160,170 160,72 290,64 420,58 420,94 290,100 200,104 200,140 200,300',
+    straightPath: '160,118 200,118 200,260 160,260',
+    path: '160,300 160,166 160,70 290,64 420,58 420,94 290,98 200,100 200,136 200,300',
   },
   objects: { tree: '22,30 334,24', smallTree: '50,12 302,14' },
-  ball: '183,146',
+  ball: '183,140',
 };
 
 /** Defines relief from the surface `condition`, which lies in the fairway and holds the ball. */
@@ -46,8 +46,8 @@ export const FREE_RELIEF_DIAGRAMS = {
     setting: CART_PATH,
     procedure: buildNearestRelief,
     options: { condition: 'straightPath' },
-    labels: { oneClubLength: '64,199', nearestPoint: '90,96' },
-    leftHandedLabels: { oneClubLength: '294,199', nearestPoint: '274,96' },
+    labels: { oneClubLength: '64,200', nearestPoint: '90,96' },
+    leftHandedLabels: { oneClubLength: '296,200', nearestPoint: '274,96' },
   },
   'nearest-relief-ground-under-repair': defineNearestRelief({
     condition: 'groundUnderRepair',
@@ -95,7 +95,7 @@ export const FREE_RELIEF_DIAGRAMS = {
     },
     procedure: buildNearestRelief,
     options: { condition: 'groundUnderRepair', crossed: 'groundUnderRepair' },
-    labels: { oneClubLength: '274,199', nearestPoint: '290,158', lastCrossing: '76,112' },
+    labels: { oneClubLength: '276,200', nearestPoint: '290,158', lastCrossing: '76,112' },
     leftHandedLabels: { nearestPoint: '64,158' },
   },
   'embedded-relief': {
@@ -108,7 +108,11 @@ export const FREE_RELIEF_DIAGRAMS = {
     labels: { oneClubLength: '250,192', behindBall: '274,104' },
   },
   'beneath-movable-obstruction': {
-    setting: { ...OPEN_HOLE, objects: { ...OPEN_HOLE.objects, towel: '172,120' }, ball: '172,126' },
+    setting: {
+      ...OPEN_HOLE,
+      objects: { ...OPEN_HOLE.objects, removedObject: '172,120', towel: '92,92' },
+      ball: '172,126',
+    },
     procedure: buildDropAtBall,
     labels: { oneClubLength: '250,190', belowBall: '274,100' },
   },

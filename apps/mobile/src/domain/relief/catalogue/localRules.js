@@ -18,14 +18,14 @@ export const LOCAL_RULE_DIAGRAMS = {
       scale: 0.5,
       surfaces: { fairway: DISTANT_FAIRWAY },
       objects: {
-        tree: '18,22 40,40 16,58 300,24 326,44 342,18 338,76',
+        tree: '18,22 40,40 16,58 300,16 342,18 342,92',
         tallGrass: '246,96 262,100 234,106',
       },
       ball: '250,116',
       isBallLost: true,
     },
     procedure: buildFairwayDrop,
-    labels: { estimatedSpot: '294,66', fairwayEdge: '100,108', twoClubLengths: '80,180' },
+    labels: { estimatedSpot: '284,52', fairwayEdge: '100,108', twoClubLengths: '80,180' },
   },
   'fairway-drop-out-of-bounds': {
     setting: {
@@ -36,15 +36,15 @@ export const LOCAL_RULE_DIAGRAMS = {
         tree: '18,22 40,40 16,58 62,16',
         whiteStake: '258,58 266,90 280,146 288,178 296,210',
       },
-      flight: '216,230 232,150 304,84',
+      flight: '206,230 226,140 320,104',
     },
     procedure: buildFairwayDrop,
     options: { crossed: 'outOfBounds' },
     labels: {
-      lastCrossing: '168,82',
+      lastCrossing: '296,62',
       fairwayEdge: '96,126',
       twoClubLengths: '80,192',
-      outOfBounds: '296,24',
+      outOfBounds: '296,22',
     },
   },
   'dropping-zone': {
@@ -56,7 +56,7 @@ export const LOCAL_RULE_DIAGRAMS = {
       },
     },
     procedure: buildDroppingZone,
-    labels: { droppingZone: '292,168', penaltyArea: '294,42' },
+    labels: { droppingZone: '292,168', penaltyArea: '294,42 294,86' },
   },
   'opposite-side-red': {
     setting: {
@@ -73,7 +73,7 @@ export const LOCAL_RULE_DIAGRAMS = {
     procedure: buildOppositeSideRelief,
     labels: {
       lastCrossing: '64,96',
-      sameDistance: '296,34',
+      sameDistance: '296,50',
       twoClubLengths: '160,199',
       redStakes: '64,168 130,168',
     },

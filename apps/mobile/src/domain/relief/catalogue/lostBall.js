@@ -59,13 +59,13 @@ export const LOST_BALL_DIAGRAMS = {
       objects: { closeUpStake: '197,12 197,106' },
     },
     procedure: buildBoundaryVerdicts,
-    options: { exampleBalls: '194,44 204,80 150,112 187,152 204,194' },
+    options: { exampleBalls: '194,44 204,80 150,100 187,152 204,194' },
     labels: { inBounds: '66,112', outOfBounds: '294,112' },
   },
   'provisional-in-play': {
     setting: { ...WOODED_HOLE, ball: '250,88' },
     procedure: buildProvisionalLimit,
     options: { fartherBall: '110,186', nearerBall: '150,112' },
-    labels: { estimatedSpot: '292,140', stillProvisional: '194,192', inPlayOnceHit: '70,96' },
+    labels: { estimatedSpot: '294,146', stillProvisional: '194,192', inPlayOnceHit: '76,90' },
   },
 };

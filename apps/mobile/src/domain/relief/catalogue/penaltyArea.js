@@ -8,7 +8,7 @@ import { buildNearestRelief } from '../procedures/nearestRelief';
 import { buildPlayAsItLies } from '../procedures/placing';
 import { LEFT_FAIRWAY, createCreekSetting } from './commonSettings';
 
-const POND_OUTLINE = '222,72 290,42 420,36 420,190 300,190 236,160 205,116';
+const POND_OUTLINE = '220,58 246,4 420,-20 420,190 300,190 236,160 205,116';
 const MARSH_OUTLINE = '190,84 270,46 420,40 420,250 240,250 160,200 156,130';
 const WIDE_MARSH_OUTLINE = '-50,84 70,72 180,70 290,64 420,66 440,290 -70,290';
 
@@ -17,11 +17,11 @@ const RED_POND = {
   surfaces: {
     fairway: LEFT_FAIRWAY,
     water: POND_OUTLINE,
-    deepWater: '246,86 300,62 420,58 420,168 306,168 256,146 234,116',
+    deepWater: '244,70 268,28 420,8 420,168 306,168 256,146 234,116',
     redPenaltyArea: POND_OUTLINE,
   },
   objects: { tree: '22,38', smallTree: '46,14 12,82' },
-  flight: '80,166 150,118 296,84',
+  flight: '-4,180 120,116 296,84',
 };
 
 function createMarshSetting(penaltyAreaKind) {
@@ -50,7 +50,7 @@ export const PENALTY_AREA_DIAGRAMS = {
   'lateral-red': {
     setting: RED_POND,
     procedure: buildLateralRelief,
-    labels: { twoClubLengths: '104,198', lastCrossing: '294,122', redStakes: '294,22' },
+    labels: { twoClubLengths: '100,198', lastCrossing: '294,126', redStakes: '294,200' },
   },
   'back-on-line-red': {
     setting: createCreekSetting('redPenaltyArea'),
@@ -75,12 +75,12 @@ export const PENALTY_AREA_DIAGRAMS = {
     },
   },
   'stroke-and-distance-red': {
-    setting: RED_POND,
+    setting: { ...RED_POND, flight: '80,166 150,108 296,84' },
     procedure: buildStrokeAndDistance,
-    labels: { oneClubLength: '186,199', previousStroke: '186,158', redStakes: '294,22' },
+    labels: { oneClubLength: '186,199', previousStroke: '186,158', redStakes: '296,40' },
   },
   'stroke-and-distance-yellow': {
-    setting: createCreekSetting('yellowPenaltyArea'),
+    setting: { ...createCreekSetting('yellowPenaltyArea'), flight: '66,170 130,116 212,92' },
     procedure: buildStrokeAndDistance,
     labels: { oneClubLength: '174,199', previousStroke: '182,158', yellowStakes: '294,42' },
   },
@@ -98,7 +98,7 @@ export const PENALTY_AREA_DIAGRAMS = {
     setting: { ...createMarshSetting('redPenaltyArea'), flight: '204,160 214,110 262,90' },
     procedure: buildStrokeAndDistance,
     options: { within: 'redPenaltyArea' },
-    labels: { oneClubLength: '96,196', previousStroke: '90,136', penaltyArea: '294,24' },
+    labels: { oneClubLength: '96,196', previousStroke: '90,136', penaltyArea: '294,24 268,64' },
   },
   'last-stroke-outside-penalty-area': {
     setting: {
@@ -107,7 +107,7 @@ export const PENALTY_AREA_DIAGRAMS = {
       flight: '196,136 214,100 262,90',
     },
     procedure: buildLastStrokeOutside,
-    labels: { oneClubLength: '184,198', lastStrokeOutside: '78,114', penaltyArea: '294,24' },
+    labels: { oneClubLength: '184,198', lastStrokeOutside: '78,114', penaltyArea: '294,24 268,64' },
   },
   'nearest-relief-animal-in-penalty-area': {
     setting: {
@@ -116,43 +116,42 @@ export const PENALTY_AREA_DIAGRAMS = {
         ...WIDE_MARSH_SURFACES,
         dangerZone: '162,88 196,88 220,112 220,146 196,170 162,170 138,146 138,112',
       },
-      objects: { reeds: '24,112 40,150 292,150 340,170', snake: '180,146', tree: '26,26' },
+      objects: { reeds: '24,112 40,150 292,150 340,170', snake: '180,146' },
       ball: '176,118',
     },
     procedure: buildNearestRelief,
     options: { condition: 'dangerZone', within: 'redPenaltyArea' },
-    labels: { oneClubLength: '84,184', nearestPoint: '66,62', penaltyArea: '294,40' },
-    leftHandedLabels: { oneClubLength: '274,184', nearestPoint: '292,62', penaltyArea: '66,100' },
+    labels: { oneClubLength: '84,184', nearestPoint: '66,50', penaltyArea: '294,36 284,80' },
+    leftHandedLabels: { oneClubLength: '274,184', nearestPoint: '292,50', penaltyArea: '66,100' },
   },
   'nearest-relief-no-play-zone-in-penalty-area': {
     setting: {
       hole: '179,34',
       surfaces: {
         ...WIDE_MARSH_SURFACES,
-        noPlayZone: '156,88 202,88 216,150 210,250 148,250 142,150',
+        noPlayZone: '160,88 198,88 208,150 204,250 154,250 150,150',
       },
       objects: {
         reeds: '24,112 340,170',
-        flowers: '172,110 190,132 166,146 190,162',
-        tree: '26,26',
+        flowers: '176,112 190,134 168,150 188,172 172,204',
       },
       // Only the stance is in the zone, so the ball lies on the side that the golfer faces.
-      ball: '222,150',
-      leftHandedBall: '136,152',
+      ball: '238,146',
+      leftHandedBall: '120,148',
     },
     procedure: buildNearestRelief,
     options: { condition: 'noPlayZone', within: 'redPenaltyArea' },
     labels: {
       oneClubLength: '294,199',
-      nearestPoint: '294,84',
+      nearestPoint: '294,60',
       noPlayZone: '76,190 160,190',
       penaltyArea: '76,100',
     },
     leftHandedLabels: {
       oneClubLength: '64,199',
-      nearestPoint: '64,84',
+      nearestPoint: '64,60',
       noPlayZone: '282,190 198,190',
-      penaltyArea: '294,40',
+      penaltyArea: '294,36 284,80',
     },
   },
 };

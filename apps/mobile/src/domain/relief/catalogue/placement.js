@@ -23,16 +23,16 @@ export const PLACEMENT_DIAGRAMS = {
     labels: { originalSpot: '146,176' },
   },
   'drop-in-relief-area': {
-    setting: { ...OPEN_HOLE, ball: '176,104' },
+    setting: { ...OPEN_HOLE, ball: '176,122' },
     procedure: buildDropOutcomes,
-    options: { drops: ['166,128 128,150', '218,132 282,156'] },
-    labels: { inPlay: '66,194', dropAgain: '290,194', reliefArea: '66,62 116,108' },
+    options: { drops: ['172,150 132,154', '214,146 284,152'] },
+    labels: { inPlay: '62,198', dropAgain: '296,198', reliefArea: '66,66 112,112' },
   },
   'place-after-second-drop': {
-    setting: { ...OPEN_HOLE, ball: '176,104' },
+    setting: { ...OPEN_HOLE, ball: '176,122' },
     procedure: buildPlaceAfterSecondDrop,
-    options: { secondDrop: '200,150 286,160' },
-    labels: { placeHere: '76,198', secondDrop: '290,196', reliefArea: '66,62 116,108' },
+    options: { secondDrop: '196,160 286,160' },
+    labels: { placeHere: '62,198', secondDrop: '296,198', reliefArea: '66,66 112,112' },
   },
   'nearest-stable-spot': {
     setting: {
@@ -52,7 +52,7 @@ export const PLACEMENT_DIAGRAMS = {
   'similar-lie-general': {
     setting: {
       ...OPEN_HOLE,
-      surfaces: { fairway: WIDE_FAIRWAY, dugSoil: '164,92 184,92 192,120 187,142 163,142 155,120' },
+      surfaces: { fairway: WIDE_FAIRWAY, dugSoil: '165,90 183,90 190,118 186,140 164,140 157,118' },
       ball: '173,124',
     },
     procedure: buildSimilarLie,

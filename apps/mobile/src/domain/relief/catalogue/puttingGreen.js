@@ -22,9 +22,9 @@ export const PUTTING_GREEN_DIAGRAMS = {
     labels: { originalSpot: '140,178' },
   },
   'replace-on-lip': {
-    setting: createGreenSetting({ hole: '179,104', scale: 3, ball: '163,110' }),
+    setting: createGreenSetting({ hole: '179,128', scale: 4, ball: '160,134' }),
     procedure: buildPlaceAtBall,
-    labels: { placeHere: '140,156' },
+    labels: { placeHere: '140,180' },
   },
   'replay-putt': {
     setting: createGreenSetting({
@@ -35,7 +35,10 @@ export const PUTTING_GREEN_DIAGRAMS = {
     labels: { previousStroke: '130,196' },
   },
   'beneath-movable-obstruction-on-green': {
-    setting: createGreenSetting({ objects: { towel: '160,134' }, ball: '160,136' }),
+    setting: createGreenSetting({
+      objects: { removedObject: '160,136', towel: '82,112' },
+      ball: '160,136',
+    }),
     procedure: buildPlaceAtBall,
     labels: { placeHere: '262,150' },
   },
@@ -72,17 +75,17 @@ export const PUTTING_GREEN_DIAGRAMS = {
     leftHandedLabels: { placeHere: '282,182', noPlayZone: '70,146 158,146' },
   },
   'nearest-relief-sprinkler': {
-    setting: createGreenSetting({
+    setting: {
       hole: '179,36',
       surfaces: {
-        fringe: '10,-40 348,-40 366,110 330,270 30,270 -8,110',
+        fairway: '10,-40 348,-40 366,110 330,270 30,270 -8,110',
         green: '50,-30 308,-30 316,60 240,102 120,102 42,60',
         sprinkler: '173,109 191,109 191,127 173,127',
       },
       ball: '182,164',
-    }),
+    },
     procedure: buildNearestRelief,
     options: { condition: 'sprinkler', includesLineOfPlay: true },
-    labels: { oneClubLength: '226,200', nearestPoint: '84,120', sprinkler: '268,120 188,118' },
+    labels: { oneClubLength: '226,200', nearestPoint: '84,114', sprinkler: '268,120 188,118' },
   },
 };

@@ -1,4 +1,5 @@
 import { BALL_RADIUS, CLOSE_UP_BALL_RADIUS, TEE_MARKER_RADIUS } from '../dimensions';
+import { createCircle } from '../geometry/curves';
 import {
   getDistance,
   interpolatePoint,
@@ -7,7 +8,6 @@ import {
   projectOntoSegment,
 } from '../geometry/points';
 import { containsPoint, getBounds, getEdges } from '../geometry/polygons';
-import { createEqualDistanceArc } from '../reliefAreas';
 import { createBallMarker, createMarker } from './annotations';
 
 const MEASURE_OFFSET = 10;
@@ -67,9 +67,10 @@ export function buildBoundaryVerdicts({ surfaces: { outOfBounds } }, { exampleBa
 export function buildProvisionalLimit(course, { fartherBall, nearerBall }) {
   const stillProvisional = parsePoint(fartherBall);
   const inPlayOnceHit = parsePoint(nearerBall);
+  const limit = createCircle(course.hole, getDistance(course.hole, course.ball));
   return {
     referencePoint: course.ball,
-    lines: [{ kind: 'limit', points: createEqualDistanceArc(course.hole, course.ball) }],
+    lines: [{ kind: 'limit', points: limit.concat(limit[0]) }],
     markers: [
       createBallMarker(course),
       createMarker('ball', stillProvisional),

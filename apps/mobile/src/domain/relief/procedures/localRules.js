@@ -5,7 +5,7 @@ import {
   findLastCrossing,
   findNearestEdgePoint,
 } from '../referencePoints';
-import { createEqualDistanceArc, excludeAreas } from '../reliefAreas';
+import { createNearerArea, excludeAreas } from '../reliefAreas';
 import { createBallMarker, createMarker } from './annotations';
 import { buildDrop, findBallSpot } from './dropping';
 
@@ -43,11 +43,11 @@ export function buildFairwayDrop(course, { crossed }) {
     fairwaySide.farCorner,
     fairwaySide.nearCorner,
   ];
-  const nearerSector = createEqualDistanceArc(hole, referencePoint).concat(hole);
+  const nearerArea = createNearerArea(hole, referencePoint);
   const markedPoints = crossed ? [referencePoint, fairwayPoint] : [fairwayPoint];
   return {
     referencePoint,
-    reliefArea: excludeAreas([wedge], crossed ? [nearerSector, surfaces[crossed]] : [nearerSector]),
+    reliefArea: excludeAreas([wedge], crossed ? [nearerArea, surfaces[crossed]] : [nearerArea]),
     lines: [
       ...[ballSide, fairwaySide].map((side) => ({ kind: 'guide', points: side.guide })),
       ...(crossed ? [fairwaySide] : [ballSide, fairwaySide]).map((side) => ({

@@ -18,17 +18,27 @@ function findCompleteRelief(course, { condition, crossed, includesLineOfPlay, ha
     createInterferenceZone(outline, rotation, handedness),
   ];
   const position = findNearestClearPoint(excludedAreas, spot, hole);
-  return { spot, excludedAreas, golfer: { position, rotation, handedness } };
+  const linesOfPlay = [
+    { kind: 'flight', points: [spot, hole] },
+    { kind: 'guide', points: [position, hole] },
+  ];
+  return {
+    spot,
+    excludedAreas,
+    lines: includesLineOfPlay ? linesOfPlay : [],
+    golfer: { position, rotation, handedness },
+  };
 }
 
 /** Builds the drop at the nearest point of complete relief (Rules 16.1b and 16.1c). */
 export function buildNearestRelief(course, options) {
   const { crossed, within } = options;
-  const { spot, excludedAreas, golfer } = findCompleteRelief(course, options);
+  const { spot, excludedAreas, lines, golfer } = findCompleteRelief(course, options);
   const drop = buildDrop(course, { referencePoint: golfer.position, within, excludedAreas });
   return {
     ...drop,
     golfer,
+    lines: [...lines, ...drop.lines],
     markers: crossed ? [createMarker('crossingPoint', spot), ...drop.markers] : drop.markers,
     labelTargets: { lastCrossing: spot },
   };
@@ -36,15 +46,7 @@ export function buildNearestRelief(course, options) {
 
 /** Builds the placing of the ball on the nearest point of complete relief (Rule 16.1d). */
 export function buildReliefOnGreen(course, options) {
-  const { golfer } = findCompleteRelief(course, options);
+  const { lines, golfer } = findCompleteRelief(course, options);
   const placement = buildPlacementNoNearer(course, golfer.position);
-  const linesOfPlay = [
-    { kind: 'flight', points: [course.ball, course.hole] },
-    { kind: 'guide', points: [golfer.position, course.hole] },
-  ];
-  return {
-    ...placement,
-    golfer,
-    lines: options.includesLineOfPlay ? [...linesOfPlay, ...placement.lines] : placement.lines,
-  };
+  return { ...placement, golfer, lines: [...lines, ...placement.lines] };
 }

@@ -58,13 +58,13 @@ export function buildNearestStableSpot(course) {
 /** Builds the placing of a ball on the nearest undamaged spot within a club-length (Rule 14.2d). */
 export function buildSimilarLie(course) {
   const { ball, hole, surfaces } = course;
-  const placedBall = findNearestEdgePoint(
-    sumConvexPolygons(surfaces.dugSoil, createCircle({ x: 0, y: 0 }, BALL_RADIUS)),
-    ball,
-    hole,
+  const damagedLies = sumConvexPolygons(
+    surfaces.dugSoil,
+    createCircle({ x: 0, y: 0 }, BALL_RADIUS),
   );
+  const placedBall = findNearestEdgePoint(damagedLies, ball, hole);
   return {
-    ...buildDrop(course, { referencePoint: ball }),
+    ...buildDrop(course, { referencePoint: ball, excludedAreas: [damagedLies] }),
     markers: [createMarker('referencePoint', ball), createMarker('ballOnSpot', placedBall)],
     labelTargets: { placeHere: placedBall },
   };
