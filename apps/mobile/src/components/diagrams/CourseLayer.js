@@ -1,11 +1,8 @@
 import PropTypes from 'prop-types';
-import { Fragment } from 'react';
-import { Path } from 'react-native-svg';
 import { OBJECT_SPRITES } from './objectSprites';
-import { formatPolygons } from './pathData';
 import { pointsType } from './propTypes';
 import Sprite from './Sprite';
-import { STRIPE_COLORS, SURFACE_STYLES } from './surfaceStyles';
+import Surface from './Surface';
 
 const FOREGROUND_KINDS = [
   'redStake',
@@ -32,10 +29,7 @@ export default function CourseLayer({ course, children }) {
   return (
     <>
       {Object.keys(surfaces).map((kind) => (
-        <Fragment key={kind}>
-          <Path d={formatPolygons([surfaces[kind]])} {...SURFACE_STYLES[kind]} />
-          {stripes[kind] && <Path d={formatPolygons(stripes[kind])} fill={STRIPE_COLORS[kind]} />}
-        </Fragment>
+        <Surface key={kind} kind={kind} outline={surfaces[kind]} stripes={stripes[kind]} />
       ))}
       {objectKinds.filter((kind) => !FOREGROUND_KINDS.includes(kind)).flatMap(renderObjects)}
       {children}

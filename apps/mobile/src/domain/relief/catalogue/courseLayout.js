@@ -22,7 +22,7 @@ export const COURSE_LAYOUT_DIAGRAMS = {
     setting: TEE,
     procedure: buildTeeingArea,
     options: { exampleBalls: '160,160 93,186 148,106 72,150' },
-    labels: { twoClubLengths: '288,160', teeingArea: '288,104 180,140' },
+    labels: { twoClubLengths: '288,160', teeingArea: '272,96 168,134' },
   },
   'course-areas': {
     setting: {

@@ -75,14 +75,14 @@ export const LOCAL_RULE_DIAGRAMS = {
       lastCrossing: '64,96',
       sameDistance: '296,50',
       twoClubLengths: '160,199',
-      redStakes: '64,168 130,168',
+      redStakes: '64,160 130,160',
     },
   },
   'preferred-lies': {
     setting: { ...OPEN_HOLE, ball: '172,124' },
     procedure: buildDropAtBall,
     // The Local Rule sets the size, so the drawn radius is neither one nor two club-lengths.
-    options: { clubLengths: 1.25 },
-    labels: { setByCourse: '270,192', ballSpot: '266,96' },
+    options: { clubLengths: 0.85 },
+    labels: { setByCourse: '254,184', ballSpot: '266,90' },
   },
 };

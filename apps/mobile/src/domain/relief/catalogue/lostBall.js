@@ -1,5 +1,9 @@
 import { buildStrokeAndDistance } from '../procedures/dropping';
-import { buildBoundaryVerdicts, buildProvisionalLimit } from '../procedures/limits';
+import {
+  buildBoundaryVerdicts,
+  buildProvisionalInPlay,
+  buildProvisionalLimit,
+} from '../procedures/limits';
 import { LEFT_FAIRWAY } from './commonSettings';
 
 const STROKE_AND_DISTANCE_LABELS = { oneClubLength: '204,199', previousStroke: '204,158' };
@@ -61,6 +65,12 @@ export const LOST_BALL_DIAGRAMS = {
     procedure: buildBoundaryVerdicts,
     options: { exampleBalls: '194,44 204,80 150,100 187,152 204,194' },
     labels: { inBounds: '66,112', outOfBounds: '294,112' },
+  },
+  'play-provisional': {
+    setting: { ...WOODED_HOLE, ball: '272,82' },
+    procedure: buildProvisionalInPlay,
+    options: { provisionalBall: '120,150' },
+    labels: { inPlay: '206,166' },
   },
   'provisional-in-play': {
     setting: { ...WOODED_HOLE, ball: '250,88' },

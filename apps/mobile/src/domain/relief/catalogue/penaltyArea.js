@@ -136,19 +136,19 @@ export const PENALTY_AREA_DIAGRAMS = {
         flowers: '176,112 190,134 168,150 188,172 172,204',
       },
       // Only the stance is in the zone, so the ball lies on the side that the golfer faces.
-      ball: '238,146',
-      leftHandedBall: '120,148',
+      ball: '238,140',
+      leftHandedBall: '120,141',
     },
     procedure: buildNearestRelief,
     options: { condition: 'noPlayZone', within: 'redPenaltyArea' },
     labels: {
-      oneClubLength: '294,199',
+      oneClubLength: '294,200',
       nearestPoint: '294,60',
       noPlayZone: '76,190 160,190',
       penaltyArea: '76,100',
     },
     leftHandedLabels: {
-      oneClubLength: '64,199',
+      oneClubLength: '64,200',
       nearestPoint: '64,60',
       noPlayZone: '282,190 198,190',
       penaltyArea: '294,36 284,80',

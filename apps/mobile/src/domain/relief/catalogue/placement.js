@@ -26,13 +26,18 @@ export const PLACEMENT_DIAGRAMS = {
     setting: { ...OPEN_HOLE, ball: '176,122' },
     procedure: buildDropOutcomes,
     options: { drops: ['172,150 132,154', '214,146 284,152'] },
-    labels: { inPlay: '62,198', dropAgain: '296,198', reliefArea: '66,66 112,112' },
+    labels: {
+      inPlay: '62,198',
+      dropAgain: '296,198',
+      landsHere: '292,62 214,146',
+      reliefArea: '66,58 112,112',
+    },
   },
   'place-after-second-drop': {
     setting: { ...OPEN_HOLE, ball: '176,122' },
     procedure: buildPlaceAfterSecondDrop,
     options: { secondDrop: '196,160 286,160' },
-    labels: { placeHere: '62,198', secondDrop: '296,198', reliefArea: '66,66 112,112' },
+    labels: { placeHere: '62,198', secondDrop: '296,198', reliefArea: '66,58 112,112' },
   },
   'nearest-stable-spot': {
     setting: {

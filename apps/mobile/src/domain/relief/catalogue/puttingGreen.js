@@ -44,13 +44,16 @@ export const PUTTING_GREEN_DIAGRAMS = {
   },
   'nearest-relief-on-green': {
     setting: createGreenSetting({
-      surfaces: { puddle: '168,90 214,86 238,104 222,126 174,128 158,108' },
-      objects: { ripple: '208,100 200,115' },
+      surfaces: { puddle: '162,90 200,86 220,104 206,126 168,128 154,108' },
+      objects: { ripple: '200,100 196,116' },
       ball: '186,176',
+      // Keeps the original spot visible beside the golfer rather than beneath them.
+      leftHandedBall: '200,175',
     }),
     procedure: buildReliefOnGreen,
     options: { condition: 'puddle', includesLineOfPlay: true },
-    labels: { placeHere: '72,126', temporaryWater: '292,144 222,114' },
+    labels: { placeHere: '72,126', temporaryWater: '292,144 208,112' },
+    leftHandedLabels: { placeHere: '286,186', temporaryWater: '90,108 176,108' },
   },
   'nearest-relief-animal-on-green': {
     setting: createGreenSetting({

@@ -8,7 +8,7 @@ import {
   projectOntoSegment,
 } from '../geometry/points';
 import { containsPoint, getBounds, getEdges } from '../geometry/polygons';
-import { createBallMarker, createMarker } from './annotations';
+import { createArrow, createBallMarker, createMarker } from './annotations';
 
 const MEASURE_OFFSET = 10;
 
@@ -77,5 +77,15 @@ export function buildProvisionalLimit(course, { fartherBall, nearerBall }) {
       createMarker('ballOnSpot', inPlayOnceHit),
     ],
     labelTargets: { stillProvisional, inPlayOnceHit },
+  };
+}
+
+/** Builds the next stroke with `provisionalBall` once the original ball is lost (Rule 18.3c(2)). */
+export function buildProvisionalInPlay(course, { provisionalBall }) {
+  const inPlay = parsePoint(provisionalBall);
+  return {
+    lines: [createArrow(inPlay, course.hole)],
+    markers: [createBallMarker(course), createMarker('ballOnSpot', inPlay)],
+    labelTargets: { inPlay },
   };
 }
