@@ -1,0 +1,65 @@
+/** The HTTP status of each `ErrorCode` in openapi.yaml. */
+export const STATUS_BY_ERROR_CODE = {
+  INVALID_REQUEST: 400,
+  MISSING_TOKEN: 401,
+  INVALID_TOKEN: 401,
+  NOT_FOUND: 404,
+  METHOD_NOT_ALLOWED: 405,
+  PAYLOAD_TOO_LARGE: 413,
+  UNSUPPORTED_MEDIA_TYPE: 415,
+  RATE_LIMITED: 429,
+  INTERNAL_ERROR: 500,
+  SERVICE_UNAVAILABLE: 503,
+
+  NAME_TOO_SHORT: 422,
+  NAME_TOO_LONG: 422,
+  NAME_INVALID_CHARACTERS: 422,
+  DISPLAY_NAME_REQUIRED: 409,
+  RECEIPT_REJECTED: 422,
+
+  GROUP_NOT_FOUND: 404,
+  GROUP_ID_CONFLICT: 409,
+  GROUP_FULL: 409,
+  JOIN_CODE_NOT_FOUND: 404,
+  REMOVED_FROM_GROUP: 403,
+  NOT_GROUP_OWNER: 403,
+  OWNER_CANNOT_LEAVE: 409,
+  MEMBER_NOT_FOUND: 404,
+
+  INVALID_WEEK: 422,
+  // Not 422: the app discards a queued attempt on 422, and this one becomes valid later.
+  WEEK_NOT_STARTED: 409,
+  WEEK_CLOSED: 422,
+  QUESTION_SET_MISMATCH: 422,
+  INVALID_ANSWERS: 422,
+
+  DUEL_NOT_FOUND: 404,
+  DUEL_EXPIRED: 409,
+  NOT_DUEL_OPPONENT: 403,
+  CANNOT_DUEL_SELF: 422,
+
+  UNKNOWN_EXAM: 422,
+  INVALID_SCORE: 422,
+
+  COACH_QUOTA_EXCEEDED: 402,
+  COACH_LIMIT_REACHED: 429,
+  COACH_BUSY: 409,
+  COACH_REFUSED: 422,
+  COACH_FAILED: 502,
+  COACH_TIMEOUT: 504,
+  COACH_UNAVAILABLE: 503,
+  COACH_QUESTION_EMPTY: 422,
+  COACH_TEXT_TOO_LONG: 422,
+  PHOTO_TOO_LARGE: 413,
+  PHOTO_NOT_JPEG: 422,
+};
+
+/** An error whose `code` and `message` are sent to the client. `options.cause` is only logged. */
+export class ApiError extends Error {
+  constructor(code, message, options) {
+    super(message, options);
+    this.name = 'ApiError';
+    this.code = code;
+    this.status = STATUS_BY_ERROR_CODE[code];
+  }
+}
