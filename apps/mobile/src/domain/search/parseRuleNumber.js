@@ -5,17 +5,17 @@ const RULE_NUMBER_PATTERN =
   /(^|\D)(2[0-5]|1\d|[1-9])(?:[ .,]*([1-9])(?:[ .]*([a-n])(?![a-z]))?(?: ?\(\d\)?)?)?(?![a-z\d])/g;
 
 function isRuleReference({ ruleWords }, numberText, textBefore, textAfter) {
+  const isRuleWord = (word) => ruleWords.includes(word);
   const wordsBefore = splitWords(textBefore);
-  return (
-    /\d\.\d[a-n]/.test(numberText) ||
-    ruleWords.some((ruleWord) => textBefore.trimEnd().endsWith(ruleWord)) ||
-    [...wordsBefore, ...splitWords(textAfter)].every((word) => ruleWords.includes(word))
-  );
+  if (/\d\.\d[a-n]/.test(numberText)) return true;
+  if ([...wordsBefore, ...splitWords(textAfter)].every(isRuleWord)) return true;
+  const followsRuleWord = isRuleWord(wordsBefore[wordsBefore.length - 1]);
+  return followsRuleWord && (wordsBefore.length === 1 || /\d\.\d/.test(numberText));
 }
 
 /**
  * Extracts a rule number from `normalizedQuery`. A number counts if it stands alone, follows a word
- * for "rule" or has the full form "17.1d", so "14 clubs" and "handicap 12.3" remain text.
+ * for "rule" or has the full form "17.1d", so "14 clubs" and "local rule 2 shots" remain text.
  * @returns {{ ruleIds: string[], text: string }} The id and its ancestors, and the remaining text.
  */
 export function parseRuleNumber(vocabulary, normalizedQuery) {
