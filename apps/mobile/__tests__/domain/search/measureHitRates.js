@@ -1,4 +1,4 @@
-import { getRuleSection } from '../../../src/domain/search/rankDocuments';
+import { getRuleSection } from '../../../src/domain/search/getRuleSection';
 import { searchContent } from '../../../src/domain/search/searchContent';
 
 /** Returns the first three results for `query`, each with the rule ids that its row displays. */

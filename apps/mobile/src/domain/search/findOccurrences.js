@@ -5,9 +5,11 @@ const MIN_COMPOUND_PART_LENGTH = 3;
 const MIN_INNER_PART_LENGTH = 5;
 const MIN_DERIVATION_LENGTH = 5;
 
-function isInflection({ suffixes }, stem, ending) {
-  if (ending === '' || suffixes.has(ending)) return true;
-  // The final consonant doubles in "drop", "dropped". A one-letter suffix never causes that.
+function isInflection({ suffixes, unstemmedWords }, stem, ending) {
+  if (ending === '') return true;
+  if (unstemmedWords.has(stem + ending)) return false;
+  if (suffixes.has(ending)) return true;
+  // The final consonant may double before a suffix of two or more letters, as in "dropped".
   return ending.length > 2 && stem.endsWith(ending[0]) && suffixes.has(ending.slice(1));
 }
 

@@ -1,4 +1,5 @@
 import { buildDocuments } from './buildDocuments';
+import { getRuleSection } from './getRuleSection';
 import { normalizeText } from './normalizeText';
 import { compileVocabulary } from './vocabulary';
 
@@ -26,11 +27,19 @@ function buildField(values, passageSeparator = DOCUMENT_SEPARATOR) {
   return { text, offsets, documentIndexes };
 }
 
+/** Identifies each document's rule section by the index of the last document in that section. */
+function listSectionIndexes(documents) {
+  const sections = documents.map(({ ruleRefs }) => getRuleSection(ruleRefs[0]));
+  const indexBySection = new Map(sections.map((section, index) => [section, index]));
+  return sections.map((section) => indexBySection.get(section));
+}
+
 function buildSearchIndex(content) {
   const documents = buildDocuments(content);
   const keywordLists = documents.map(({ keywords = '' }) => keywords.split(', ').join(','));
   return {
     documents,
+    sectionIndexes: listSectionIndexes(documents),
     vocabulary: compileVocabulary(content.search),
     fields: {
       title: buildField(documents.map(({ title }) => title)),

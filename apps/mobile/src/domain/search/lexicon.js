@@ -1,11 +1,12 @@
 import { distance } from 'fastest-levenshtein';
 import { getSpellingKey } from './getSpellingKey';
-import { isCjk, splitWords } from './normalizeText';
+import { SCRIPT_RANGES, isCjk, splitWords } from './normalizeText';
 
 const MIN_TYPO_LENGTH = 4;
 // Below this length, a different first letter usually means a different word.
 const MIN_FIRST_LETTER_TYPO_LENGTH = 6;
 const MIN_TWO_TYPO_LENGTH = 9;
+const KATAKANA_WORD_PATTERN = new RegExp(`[${SCRIPT_RANGES.katakana}]{2,}`, 'g');
 
 const lexiconByIndex = new WeakMap();
 const spellingsByIndex = new WeakMap();
@@ -19,7 +20,8 @@ function buildLexicon({ documents, fields, vocabulary }) {
     ),
   );
   const vocabularyText = `${vocabulary.synonymGroups.join()},${fields.keywords.text}`;
-  return new Set(titleWords.concat(splitWords(vocabularyText)));
+  const katakanaWords = text.match(KATAKANA_WORD_PATTERN) ?? [];
+  return new Set(titleWords.concat(katakanaWords, splitWords(vocabularyText)));
 }
 
 /** Returns the set of words in the titles, keywords and synonyms, built on first use. */

@@ -30,9 +30,12 @@ function computeIdf(documentCount, { title, keywords, body }) {
  * Scans every field for `concept`. The result is cached, so a keystroke scans only for the word
  * that it changed.
  * @returns {{ idf: number, title: object[], keywords: object[], body: object[] }} The inverse
- * document frequency, and the matches in each field.
+ * document frequency times the concept's weight, and the matches in each field.
  */
-export function matchConcept({ documents, fields, vocabulary, matchCache }, { key, forms }) {
+export function matchConcept(
+  { documents, fields, vocabulary, matchCache },
+  { key, forms, weight },
+) {
   return getCached(matchCache, key, () => {
     // A single letter starts a word in almost every document, so it is matched in titles only.
     const longForms = forms.filter(({ stem }) => !/^[a-z]$/.test(stem));
@@ -41,6 +44,6 @@ export function matchConcept({ documents, fields, vocabulary, matchCache }, { ke
       keywords: matchField(vocabulary, longForms, fields.keywords),
       body: matchField(vocabulary, longForms, fields.body),
     };
-    return { ...matches, idf: computeIdf(documents.length, matches) };
+    return { ...matches, idf: weight * computeIdf(documents.length, matches) };
   });
 }

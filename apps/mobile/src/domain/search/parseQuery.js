@@ -9,6 +9,7 @@ const MAX_QUERY_LENGTH = 800;
 const MAX_CONCEPT_COUNT = 40;
 const MAX_SYNONYM_WORD_COUNT = 5;
 const SYNONYM_WEIGHT = 0.9;
+const WEAK_WORD_WEIGHT = 0.5;
 
 function normalizeQuery({ characterVariants }, query) {
   const characters = query.trimStart().slice(0, MAX_QUERY_LENGTH).split('');
@@ -47,7 +48,7 @@ function listStems(vocabulary, phrase) {
   }
   const lastWordStart = phrase.lastIndexOf(' ') + 1;
   const stem = phrase.slice(0, lastWordStart) + stemWord(vocabulary, phrase.slice(lastWordStart));
-  // "dropped" has the stem "drop", but the short stem of "putted" is not "put".
+  // "dropped" also matches "drop". Shorter stems are excluded, so "putted" does not match "put".
   const hasDoubledEnding = stem !== phrase && /[a-z]{3}([a-z])\1$/.test(stem);
   return hasDoubledEnding ? [stem, stem.slice(0, -1)] : [stem];
 }
@@ -61,16 +62,22 @@ function buildConcept(vocabulary, { text, synonyms }, isIncomplete) {
   };
   synonyms.forEach((synonym) => addForms(synonym, SYNONYM_WEIGHT));
   addForms(text, 1, isIncomplete ? text : undefined);
-  return { key: `${text}:${isIncomplete}`, forms: [...formsByStem.values()] };
+  return {
+    key: `${text}:${isIncomplete}`,
+    forms: [...formsByStem.values()],
+    weight: vocabulary.weakWords.has(text) ? WEAK_WORD_WEIGHT : 1,
+  };
 }
 
-function buildConcepts(vocabulary, phrases, endsIncomplete) {
+function buildConcepts(vocabulary, phrases, endsInPrefix) {
   const isMeaningful = ({ text }) => !vocabulary.stopWords.has(text) && !/^[a-z]$/.test(text);
-  // A lone stop word may be the start of another word, as "for" is of "fore".
-  const selectedPhrases = phrases.length === 1 ? phrases : phrases.filter(isMeaningful);
+  // Without any other word, the last stop word is kept: "for" may be the start of "fore".
+  const selectedPhrases = phrases.some(isMeaningful)
+    ? phrases.filter(isMeaningful)
+    : phrases.slice(-1);
   const conceptsByStem = new Map();
   selectedPhrases.forEach((phrase) => {
-    const isIncomplete = endsIncomplete && phrase === phrases[phrases.length - 1];
+    const isIncomplete = endsInPrefix && phrase === phrases[phrases.length - 1];
     const concept = buildConcept(vocabulary, phrase, isIncomplete);
     // Synonyms and inflections share their first stem, so a repeated idea counts once.
     const [{ stem }] = concept.forms;
@@ -79,10 +86,16 @@ function buildConcepts(vocabulary, phrases, endsIncomplete) {
   return [...conceptsByStem.values()].slice(0, MAX_CONCEPT_COUNT);
 }
 
+/** A word that is complete as typed is no prefix: "ob" should not find "obstruction". */
+function isCompleteWord({ vocabulary, fields }, { text, synonyms }) {
+  if (isCjk(text) || text.length === 1 || vocabulary.stopWords.has(text)) return false;
+  return synonyms.includes(text) || fields.title.text.includes(` ${text} `);
+}
+
 /**
  * Parses `query` into a rule number and concepts. A concept is one word or phrase of the query with
  * all the forms that count as a match for it. The last word also matches as a prefix.
- * @returns {{ ruleIds: string[], concepts: { key: string, forms: object[] }[] }}
+ * @returns {{ ruleIds: string[], concepts: { key: string, forms: object[], weight: number }[] }}
  */
 export function parseQuery(index, query) {
   const { vocabulary } = index;
@@ -93,5 +106,7 @@ export function parseQuery(index, query) {
     resolveWord(index, word, endsIncomplete && wordIndex === typedWords.length - 1),
   );
   const phrases = groupPhrases(vocabulary, words);
-  return { ruleIds, concepts: buildConcepts(vocabulary, phrases, endsIncomplete) };
+  const lastPhrase = phrases[phrases.length - 1];
+  const endsInPrefix = endsIncomplete && lastPhrase && !isCompleteWord(index, lastPhrase);
+  return { ruleIds, concepts: buildConcepts(vocabulary, phrases, endsInPrefix) };
 }

@@ -1,15 +1,21 @@
-import { splitWords } from './normalizeText';
+import { isCjk, splitWords } from './normalizeText';
 
 // Rule, then optionally section, letter and a clause in brackets: "17", "17 1 d", "17.1d(2)".
 const RULE_NUMBER_PATTERN =
   /(^|\D)(2[0-5]|1\d|[1-9])(?:[ .,]*([1-9])(?:[ .]*([a-n])(?![a-z]))?(?: ?\(\d\)?)?)?(?![a-z\d])/g;
 
-function isRuleReference({ ruleWords }, numberText, textBefore, textAfter) {
-  const isRuleWord = (word) => ruleWords.includes(word);
+/** A CJK run may join several rule words, as 规则第 does. */
+function isRuleWord({ ruleWords }, word = '') {
+  if (!isCjk(word)) return ruleWords.includes(word);
+  return ruleWords.reduce((rest, ruleWord) => rest.replace(ruleWord, ''), word) === '';
+}
+
+function isRuleReference(vocabulary, numberText, textBefore, textAfter) {
   const wordsBefore = splitWords(textBefore);
   if (/\d\.\d[a-n]/.test(numberText)) return true;
-  if ([...wordsBefore, ...splitWords(textAfter)].every(isRuleWord)) return true;
-  const followsRuleWord = isRuleWord(wordsBefore[wordsBefore.length - 1]);
+  const otherWords = [...wordsBefore, ...splitWords(textAfter)];
+  if (otherWords.every((word) => isRuleWord(vocabulary, word))) return true;
+  const followsRuleWord = isRuleWord(vocabulary, wordsBefore[wordsBefore.length - 1]);
   return followsRuleWord && (wordsBefore.length === 1 || /\d\.\d/.test(numberText));
 }
 
@@ -28,7 +34,7 @@ export function parseRuleNumber(vocabulary, normalizedQuery) {
       const words = splitWords(`${textBefore} ${textAfter}`);
       return {
         ruleIds: ids.filter(Boolean),
-        text: words.filter((word) => !vocabulary.ruleWords.includes(word)).join(' '),
+        text: words.filter((word) => !isRuleWord(vocabulary, word)).join(' '),
       };
     }
   }

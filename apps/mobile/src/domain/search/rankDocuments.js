@@ -1,3 +1,4 @@
+import { getRuleSection } from './getRuleSection';
 import { matchConcept } from './matchConcept';
 import { scoreDocuments } from './scoreDocuments';
 
@@ -7,12 +8,8 @@ const UNREQUESTED_SPECIALIST_WEIGHT = 0.5;
 const MIN_REQUEST_COVERAGE = 0.9;
 const DIVERSIFIED_RESULT_COUNT = 5;
 const DIVERSIFICATION_WINDOW = 30;
-const REPEATED_SECTION_WEIGHT = 0.65;
-
-/** Returns the section of `ruleRef`: "17.1" for "17.1d". */
-export function getRuleSection(ruleRef) {
-  return ruleRef.replace(/[a-z].*$/, '');
-}
+// One word names a topic whose entries belong together. A question has several readings.
+const REPEATED_SECTION_WEIGHTS = { topic: 0.85, question: 0.6 };
 
 /** Returns the numbers of the rules of which the query contains a whole keyword phrase. */
 function findRequestedRules(index, concepts) {
@@ -33,7 +30,7 @@ function findRequestedRules(index, concepts) {
 }
 
 /** Reorders the first results so that one rule section does not fill them all. */
-function diversifyCandidates(sortedCandidates) {
+function diversifyCandidates(sortedCandidates, repetitionWeight) {
   const remaining = sortedCandidates
     .slice(0, DIVERSIFICATION_WINDOW)
     .map(({ document, score }) => ({
@@ -46,7 +43,7 @@ function diversifyCandidates(sortedCandidates) {
     selected.filter(({ sections }) => sections.includes(section)).length;
   while (remaining.length > 0 && selected.length < DIVERSIFIED_RESULT_COUNT) {
     const scores = remaining.map(
-      ({ score, sections }) => score * REPEATED_SECTION_WEIGHT ** countSelected(sections[0]),
+      ({ score, sections }) => score * repetitionWeight ** countSelected(sections[0]),
     );
     selected.push(...remaining.splice(scores.indexOf(Math.max(...scores)), 1));
   }
@@ -66,5 +63,6 @@ export function rankDocuments(index, concepts, isIncluded) {
     candidates.push({ document, documentIndex, score });
   });
   candidates.sort((a, b) => b.score - a.score || a.documentIndex - b.documentIndex);
-  return diversifyCandidates(candidates).map(({ document }) => document);
+  const repetitionWeight = REPEATED_SECTION_WEIGHTS[concepts.length > 1 ? 'question' : 'topic'];
+  return diversifyCandidates(candidates, repetitionWeight).map(({ document }) => document);
 }

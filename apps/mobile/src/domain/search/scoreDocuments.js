@@ -1,15 +1,17 @@
 import { matchConcept } from './matchConcept';
 
-// A match earns `base`, plus `coverage` in proportion to how much of its passage the query covers.
-// "ball" alone thus earns little from the keyword "wrong ball".
+// A match scores `base`, plus `coverage` by how much of its passage the query covers, plus
+// `adjacency` if it follows the previous concept. "ball" alone thus scores little on "wrong ball".
 const FIELD_WEIGHTS = {
-  title: { base: 0.65, coverage: 0.75, adjacency: 0.25 },
-  keywords: { base: 0.45, coverage: 0.8, adjacency: 0.25 },
-  body: { base: 0.28, coverage: 0, adjacency: 0.1 },
+  title: { base: 0.45, coverage: 1, adjacency: 0.15, lengthDecay: 0 },
+  keywords: { base: 0.45, coverage: 0.8, adjacency: 0.15, lengthDecay: 0 },
+  body: { base: 0.5, coverage: 0, adjacency: 0.35, lengthDecay: 1 / 1200 },
 };
-// The share that a concept's other matches in a document add to its best match, and their cap.
-const REPETITION_WEIGHT = 0.3;
+// The most that a concept's other matches in a document can add to its best match.
+const MAX_REPETITION_BONUS = 0.6;
 const MAX_ADJACENT_GAP = 8;
+// A long question spreads its words over the entries of one rule section, so they share evidence.
+const SECTION_WEIGHT = 0.5;
 const QUERY_COVERAGE_EXPONENT = 0.5;
 
 function measureCoveredLengths(field, matchLists) {
@@ -26,22 +28,22 @@ function measureCoveredLengths(field, matchLists) {
 function accumulateField(field, weights, matchLists, tallies) {
   const { offsets } = field;
   const coveredLengths = measureCoveredLengths(field, matchLists);
-  const nextConceptIndexes = new Int8Array(coveredLengths.length);
+  const nextConceptIndexes = new Int8Array(coveredLengths.length).fill(-1);
   const previousEnds = new Int32Array(coveredLengths.length);
   matchLists.forEach((matches, conceptIndex) => {
     const { best, total, documentIndexes } = tallies[conceptIndex];
     matches.forEach(({ passageIndex, documentIndex, start, end, strength }) => {
-      const passageLength = offsets[passageIndex + 1] - offsets[passageIndex];
-      const coverage = Math.min(1, coveredLengths[passageIndex] / passageLength);
       const gap = start - previousEnds[passageIndex];
-      const followsPreviousConcept =
-        conceptIndex > 0 && nextConceptIndexes[passageIndex] === conceptIndex;
-      const isAdjacent = followsPreviousConcept && gap >= 0 && gap <= MAX_ADJACENT_GAP;
+      const isAdjacent =
+        nextConceptIndexes[passageIndex] === conceptIndex && gap >= 0 && gap <= MAX_ADJACENT_GAP;
       nextConceptIndexes[passageIndex] = conceptIndex + 1;
       previousEnds[passageIndex] = end;
 
+      const passageLength = offsets[passageIndex + 1] - offsets[passageIndex];
+      const coverage = Math.min(1, coveredLengths[passageIndex] / passageLength);
       const bonus = weights.coverage * coverage * coverage + (isAdjacent ? weights.adjacency : 0);
-      const weight = strength * (weights.base + bonus);
+      const weight =
+        (strength * (weights.base + bonus)) / (1 + weights.lengthDecay * passageLength);
       if (total[documentIndex] === 0) documentIndexes.push(documentIndex);
       if (weight > best[documentIndex]) best[documentIndex] = weight;
       total[documentIndex] += weight;
@@ -49,32 +51,44 @@ function accumulateField(field, weights, matchLists, tallies) {
   });
 }
 
+function combineTallies(sectionIndexes, tallies) {
+  const createScores = () => new Float64Array(sectionIndexes.length);
+  const documentScores = createScores();
+  const sectionScores = createScores();
+  const matchedIdfs = createScores();
+  tallies.forEach(({ idf, best, total, documentIndexes }) => {
+    const bestInSection = createScores();
+    documentIndexes.forEach((documentIndex) => {
+      const others = total[documentIndex] - best[documentIndex];
+      const score = idf * (best[documentIndex] + (MAX_REPETITION_BONUS * others) / (others + 1));
+      documentScores[documentIndex] += score;
+      matchedIdfs[documentIndex] += idf;
+
+      const sectionIndex = sectionIndexes[documentIndex];
+      if (score <= bestInSection[sectionIndex]) return;
+      sectionScores[sectionIndex] += score - bestInSection[sectionIndex];
+      bestInSection[sectionIndex] = score;
+    });
+  });
+  return documentScores.map(
+    (score, documentIndex) =>
+      (score + SECTION_WEIGHT * sectionScores[sectionIndexes[documentIndex]]) *
+      matchedIdfs[documentIndex] ** QUERY_COVERAGE_EXPONENT,
+  );
+}
+
 /** Returns the text relevance of each document to `concepts`, in the order of `index.documents`. */
 export function scoreDocuments(index, concepts) {
-  const documentCount = index.documents.length;
   const conceptMatches = concepts.map((concept) => matchConcept(index, concept));
   const tallies = conceptMatches.map(({ idf }) => ({
     idf,
-    best: new Float32Array(documentCount),
-    total: new Float32Array(documentCount),
+    best: new Float32Array(index.documents.length),
+    total: new Float32Array(index.documents.length),
     documentIndexes: [],
   }));
   Object.entries(FIELD_WEIGHTS).forEach(([name, weights]) => {
     const matchLists = conceptMatches.map((matches) => matches[name]);
     accumulateField(index.fields[name], weights, matchLists, tallies);
   });
-
-  const scores = new Float64Array(documentCount);
-  const matchedIdfs = new Float64Array(documentCount);
-  tallies.forEach(({ idf, best, total, documentIndexes }) => {
-    documentIndexes.forEach((documentIndex) => {
-      const others = total[documentIndex] - best[documentIndex];
-      const repetition = (REPETITION_WEIGHT * others) / (others + 1);
-      scores[documentIndex] += idf * (best[documentIndex] + repetition);
-      matchedIdfs[documentIndex] += idf;
-    });
-  });
-  return scores.map(
-    (score, documentIndex) => score * matchedIdfs[documentIndex] ** QUERY_COVERAGE_EXPONENT,
-  );
+  return combineTallies(index.sectionIndexes, tallies);
 }

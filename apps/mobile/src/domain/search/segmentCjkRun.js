@@ -74,6 +74,13 @@ function resolveUnknownText(index, text) {
   });
 }
 
+/** Hiragana is always completed, because it is the IME's input for katakana and kanji. */
+function isLiteralPrefix(index, run, completion) {
+  return (
+    completion.startsWith(run) && !HIRAGANA_PATTERN.test(run) && hasOccurrence(index, { stem: run })
+  );
+}
+
 function splitByDictionary(index, run) {
   const words = [];
   let unknownText = '';
@@ -99,7 +106,7 @@ export function segmentCjkRun(index, run, isIncomplete) {
   if (unknownEnding === '') return words;
   if (isIncomplete) {
     const completion = completeSpelling(index, run);
-    if (completion) return [completion.startsWith(run) ? run : completion];
+    if (completion) return [isLiteralPrefix(index, run, completion) ? run : completion];
   }
   words.push(...resolveUnknownText(index, unknownEnding));
   if (words.length > 0) return words;

@@ -7,8 +7,8 @@ function normalizeEntries(entries) {
 }
 
 /** Removes the longest inflection suffix from a Latin `word`. CJK words are segmented instead. */
-export function stemWord({ suffixes }, word) {
-  if (isCjk(word)) return word;
+export function stemWord({ suffixes, unstemmedWords }, word) {
+  if (isCjk(word) || unstemmedWords.has(word)) return word;
   for (let length = MIN_STEM_LENGTH; length < word.length; length += 1) {
     if (suffixes.has(word.slice(length))) return word.slice(0, length);
   }
@@ -26,7 +26,9 @@ export function compileVocabulary({
   characterVariants = {},
   ruleWords = [],
   stopWords = [],
+  weakWords = [],
   suffixes = [],
+  unstemmedWords = [],
   synonyms = [],
 }) {
   const vocabulary = {
@@ -34,7 +36,9 @@ export function compileVocabulary({
     characterVariants,
     ruleWords: normalizeEntries(ruleWords),
     stopWords: new Set(normalizeEntries(stopWords)),
+    weakWords: new Set(normalizeEntries(weakWords)),
     suffixes: new Set(normalizeEntries(suffixes)),
+    unstemmedWords: new Set(normalizeEntries(unstemmedWords)),
     synonymGroups: normalizeEntries(synonyms).map((group) =>
       group
         .split(',')
