@@ -9,6 +9,7 @@ import { isInside, measureDistance, measureLineOffset, sampleOutline } from './r
 /** Relief areas that are measured from a reference point and no nearer the hole than it. */
 export const MEASURED_AREAS = {
   'lateral-red': { clubLengths: 2, outside: 'redPenaltyArea' },
+  'lateral-lost-from-penalty-area': { clubLengths: 2, outside: 'redPenaltyArea' },
   'opposite-side-red': { clubLengths: 2, outside: 'redPenaltyArea' },
   'lateral-unplayable': { clubLengths: 2 },
   'lateral-tree': { clubLengths: 2 },
@@ -19,7 +20,7 @@ export const MEASURED_AREAS = {
   'place-after-second-drop': { clubLengths: 2 },
   'stroke-and-distance-red': { clubLengths: 1, outside: 'redPenaltyArea' },
   'stroke-and-distance-yellow': { clubLengths: 1, outside: 'yellowPenaltyArea' },
-  'stroke-and-distance-inside-penalty-area': { clubLengths: 1, within: 'redPenaltyArea' },
+  'stroke-and-distance-inside-penalty-area': { clubLengths: 1, within: 'penaltyArea' },
   'stroke-and-distance-lost': { clubLengths: 1 },
   'stroke-and-distance-out-of-bounds': { clubLengths: 1, outside: 'outOfBounds' },
   'stroke-and-distance-general': { clubLengths: 1 },
@@ -27,7 +28,11 @@ export const MEASURED_AREAS = {
   'stroke-and-distance-tree': { clubLengths: 1 },
   'stroke-and-distance-fence': { clubLengths: 1, outside: 'outOfBounds' },
   'stroke-and-distance-bunker': { clubLengths: 1, outside: 'bunker' },
-  'last-stroke-outside-penalty-area': { clubLengths: 1, outside: 'redPenaltyArea' },
+  'stroke-and-distance-penalty-area': { clubLengths: 1, outside: 'penaltyArea' },
+  'stroke-and-distance-lost-from-penalty-area': { clubLengths: 1, within: 'penaltyArea' },
+  'stroke-and-distance-ball-not-found': { clubLengths: 1 },
+  'last-stroke-outside-penalty-area': { clubLengths: 1, outside: 'penaltyArea' },
+  'last-stroke-outside-lost-from-penalty-area': { clubLengths: 1, outside: 'penaltyArea' },
   'replay-general': { clubLengths: 1 },
   'embedded-relief': { clubLengths: 1, outside: 'green' },
   'beneath-movable-obstruction': { clubLengths: 1, outside: 'green' },
@@ -39,6 +44,7 @@ export const MEASURED_AREAS = {
   'nearest-relief-animal-hole': { clubLengths: 1, clearOf: 'dugSoil' },
   'nearest-relief-dangerous-animal': { clubLengths: 1, clearOf: 'dangerZone' },
   'nearest-relief-no-play-zone': { clubLengths: 1, clearOf: 'noPlayZone' },
+  'nearest-relief-no-play-zone-stance': { clubLengths: 1, clearOf: 'noPlayZone' },
   'nearest-relief-wrong-green': { clubLengths: 1, clearOf: 'wrongGreen' },
   'nearest-relief-sprinkler': { clubLengths: 1, clearOf: 'sprinkler', clearLine: true },
   'nearest-relief-flooded-bunker': { clubLengths: 1, clearOf: 'puddle', within: 'bunker' },
@@ -51,12 +57,12 @@ export const MEASURED_AREAS = {
   'nearest-relief-animal-in-penalty-area': {
     clubLengths: 1,
     clearOf: 'dangerZone',
-    within: 'redPenaltyArea',
+    within: 'penaltyArea',
   },
   'nearest-relief-no-play-zone-in-penalty-area': {
     clubLengths: 1,
     clearOf: 'noPlayZone',
-    within: 'redPenaltyArea',
+    within: 'penaltyArea',
   },
 };
 
@@ -64,12 +70,16 @@ export const MEASURED_AREAS = {
 export const BACK_ON_LINE_AREAS = {
   'back-on-line-red': { outside: 'redPenaltyArea' },
   'back-on-line-yellow': { outside: 'yellowPenaltyArea' },
+  'back-on-line-penalty-area': { outside: 'penaltyArea' },
+  'back-on-line-lost-from-penalty-area': { outside: 'penaltyArea' },
   'back-on-line-unplayable': {},
   'back-on-line-tree': {},
   'back-on-line-general': {},
   'back-on-line-fence': { outside: 'outOfBounds' },
   'back-on-line-in-bunker': { within: 'bunker' },
   'back-on-line-behind-bunker': { outside: 'bunker' },
+  'back-on-line-animal-in-bunker': { outside: 'bunker' },
+  'back-on-line-no-play-zone-in-bunker': { outside: 'bunker' },
   'back-on-line-behind-flooded-bunker': { outside: 'bunker' },
 };
 

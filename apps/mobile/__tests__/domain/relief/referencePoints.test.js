@@ -26,6 +26,14 @@ function sampleCloserPoints(spot, chosenPoint, hole) {
     .filter((point) => measureDistance(point, hole) >= measureDistance(spot, hole));
 }
 
+/** Returns the last sampled point of `flight` that is outside `area`. */
+function findLastPointOutside(flight, area) {
+  return flight
+    .slice(1)
+    .flatMap((end, index) => sampleSegment(flight[index], end, TOLERANCE / 2))
+    .findLast((point) => !isInside(point, area));
+}
+
 describe.each(createCases(NEAREST_RELIEF_IDS))('$id, $handedness-handed', (testCase) => {
   const { referencePoint, course, golfer } = testCase.layout;
   const spot = findMarker(testCase.layout, 'crossingPoint') ?? course.ball;
@@ -77,14 +85,34 @@ it.each([
   ['nearest-relief-ball-not-found', 'groundUnderRepair'],
 ])('%s labels the point where the flight last enters %s', (id, surfaceKind) => {
   const { course, labels } = getDiagramLayout(id, 'right');
-  const lastPointOutside = course.flight
-    .slice(1)
-    .flatMap((end, index) => sampleSegment(course.flight[index], end, TOLERANCE / 2))
-    .findLast((point) => !isInside(point, course.surfaces[surfaceKind]));
+  const lastPointOutside = findLastPointOutside(course.flight, course.surfaces[surfaceKind]);
 
   const { target } = labels.find((label) => label.key === 'lastCrossing');
 
   expect(measureDistance(target, lastPointOutside)).toBeLessThan(TOLERANCE);
+});
+
+it.each([
+  ['lateral-lost-from-penalty-area', 'redPenaltyArea'],
+  ['back-on-line-lost-from-penalty-area', 'penaltyArea'],
+])('%s labels the entry into %s, not the exit of the lost ball', (id, surfaceKind) => {
+  const { course, labels } = getDiagramLayout(id, 'right');
+  const penaltyArea = course.surfaces[surfaceKind];
+  const lastPointOutside = findLastPointOutside(course.earlierFlight, penaltyArea);
+
+  const { target } = labels.find((label) => label.key === 'lastCrossing');
+
+  expect(isInside(course.ball, penaltyArea)).toBe(false);
+  expect(measureDistance(target, lastPointOutside)).toBeLessThan(TOLERANCE);
+});
+
+it.each(
+  createCases([
+    'nearest-relief-no-play-zone-stance',
+    'nearest-relief-no-play-zone-in-penalty-area',
+  ]),
+)('$id, $handedness-handed: shows the ball outside the no play zone', ({ layout: { course } }) => {
+  expect(isInside(course.ball, course.surfaces.noPlayZone)).toBe(false);
 });
 
 it.each(REPLAYED_DROP_IDS)('%s measures from the start of the flight', (id) => {

@@ -36,6 +36,7 @@ it('has expected limits for every diagram with a relief area', () => {
     ...PLACEMENT_AREA_IDS,
     ...TEEING_AREA_IDS,
     'dropping-zone',
+    'dropping-zone-yellow',
   ];
 
   const hatchedIds = DIAGRAM_IDS.filter(
@@ -137,10 +138,13 @@ it.each(createCases(TEEING_AREA_IDS))(
   },
 );
 
-it('keeps the dropping zone outside the penalty area', () => {
-  const { reliefArea, course } = getDiagramLayout('dropping-zone', 'right');
+it.each([
+  ['dropping-zone', 'redPenaltyArea'],
+  ['dropping-zone-yellow', 'yellowPenaltyArea'],
+])('%s keeps the zone outside %s', (id, surfaceKind) => {
+  const { reliefArea, course } = getDiagramLayout(id, 'right');
 
   expect(
-    reliefArea.flat().filter((point) => isInside(point, course.surfaces.redPenaltyArea)),
+    reliefArea.flat().filter((point) => isInside(point, course.surfaces[surfaceKind])),
   ).toEqual([]);
 });

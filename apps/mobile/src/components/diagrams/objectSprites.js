@@ -66,6 +66,12 @@ export const OBJECT_SPRITES = {
     base: { d: formatEllipse(0, 0, TEE_MARKER_RADIUS), fill: palette.blue, stroke: palette.navy },
     highlight: { d: formatEllipse(-1.6, -1.6, 1.8), fill: palette.shallowWater },
   },
+  building: {
+    shadow: { d: 'M-24-11H32V21H-24Z', ...SHADOW },
+    farRoof: { d: 'M-28-16H28V0H-28Z', fill: palette.wood, stroke: palette.soilDark },
+    nearRoof: { d: 'M-28 0H28V16H-28Z', fill: palette.soilLight, stroke: palette.soilDark },
+    chimney: { d: 'M13-11H21V-4H13Z', fill: palette.steel, stroke: palette.soilDark },
+  },
   bush: {
     shadow: { d: formatEllipse(3, 5, 30, 19), ...SHADOW },
     leaves: {

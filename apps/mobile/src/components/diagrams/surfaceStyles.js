@@ -16,6 +16,7 @@ export const SURFACE_STYLES = {
   marsh: { fill: palette.distantHill },
   redPenaltyArea: { fill: 'none', stroke: palette.red, strokeWidth: 3 },
   yellowPenaltyArea: { fill: 'none', stroke: palette.yellow, strokeWidth: 3 },
+  penaltyArea: { fill: 'none', stroke: palette.red, strokeWidth: 3 },
   outOfBounds: { fill: palette.outOfBounds },
   boundaryLine: { fill: palette.white, fillOpacity: 0.9 },
   fence: { fill: 'none', stroke: palette.white, strokeWidth: 3 },
@@ -34,6 +35,15 @@ export const SURFACE_STYLES = {
     strokeDasharray: [4, 5],
   },
   droppingZone: { fill: 'none', stroke: palette.white, strokeWidth: 7 },
+};
+
+/** Path props of a second edge, by kind of surface. `penaltyArea` stands for red or yellow. */
+export const EDGE_OVERLAY_STYLES = {
+  penaltyArea: {
+    ...SURFACE_STYLES.yellowPenaltyArea,
+    strokeDasharray: [16, 16],
+    strokeLinecap: 'butt',
+  },
 };
 
 /** Colour of the mowing stripes, by kind of surface. */

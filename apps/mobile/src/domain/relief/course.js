@@ -14,7 +14,8 @@ import { parsePoint, parsePoints } from './geometry/points';
  * @property {string} [leftHandedBall] Replaces `ball` for a left-handed golfer.
  * @property {boolean} [isBallLost] Whether the position of the ball is only an estimate.
  * @property {string} [flight] Start, control point and end of the previous stroke.
- * @property {string} [earlierFlight] The same for the stroke before `flight`.
+ * @property {string} [earlierFlight] The same for the stroke that entered the penalty area from
+ *   which `flight` starts.
  * @property {number} [scale] Size of objects and club-lengths; below 1 for a distant view.
  */
 
@@ -64,6 +65,7 @@ export function buildCourse(setting, handedness) {
   const surfaces = mapValues(setting.surfaces, parseOutline);
   const flight = setting.flight && parseFlight(setting.flight);
   const ball = (handedness === 'left' && setting.leftHandedBall) || setting.ball;
+  const alternatingStakes = getStakePositions(surfaces.penaltyArea);
   return {
     hole,
     scale,
@@ -77,8 +79,14 @@ export function buildCourse(setting, handedness) {
     ),
     objects: {
       ...mapValues(objects, parsePoints),
-      redStake: getStakePositions(surfaces.redPenaltyArea),
-      yellowStake: getStakePositions(surfaces.yellowPenaltyArea),
+      redStake: [
+        ...getStakePositions(surfaces.redPenaltyArea),
+        ...alternatingStakes.filter((_, index) => index % 2 === 0),
+      ],
+      yellowStake: [
+        ...getStakePositions(surfaces.yellowPenaltyArea),
+        ...alternatingStakes.filter((_, index) => index % 2 === 1),
+      ],
       flag: [hole],
     },
     ball: ball ? parsePoint(ball) : flight?.[FLIGHT_SEGMENT_COUNT],

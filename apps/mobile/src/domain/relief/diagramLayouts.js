@@ -10,6 +10,7 @@ import { UNPLAYABLE_DIAGRAMS } from './catalogue/unplayable';
 import { buildCourse } from './course';
 import { createHatchLines } from './geometry/hatching';
 import { buildLabels, createRadiusLines } from './labels';
+import { createMarker } from './procedures/annotations';
 
 /**
  * @typedef {object} DiagramDefinition
@@ -52,6 +53,7 @@ function buildLayout(definition, handedness) {
   const flights = [course.earlierFlight, course.flight]
     .filter(Boolean)
     .map((points) => ({ kind: 'flight', points }));
+  const formerBalls = course.earlierFlight ? [createMarker('formerBall', course.flight[0])] : [];
   const leaders = labels
     .filter((label) => label.target)
     .map(({ anchor, target }) => ({ kind: 'leader', points: [anchor, target] }));
@@ -59,6 +61,7 @@ function buildLayout(definition, handedness) {
     ...ruling,
     course,
     labels,
+    markers: [...formerBalls, ...ruling.markers],
     hatchLines: ruling.reliefArea.flatMap(createHatchLines),
     lines: [...flights, ...ruling.lines, ...leaders, ...createRadiusLines(labels, ruling)],
   };

@@ -25,12 +25,30 @@ function defineNearestRelief(condition, objects) {
   };
 }
 
+/** Defines back-on-the-line relief outside a bunker from the surface `condition` inside it. */
+function defineReliefBehindBunker(condition, objects) {
+  return {
+    setting: createBunkerSetting(
+      { bunker: SMALL_BUNKER, [condition]: '140,80 220,72 250,86 236,108 156,114 128,100' },
+      { ball: '183,92', objects: { ...OPEN_HOLE.objects, ...objects } },
+    ),
+    procedure: buildBackOnLine,
+    options: { distanceBack: 75, excluded: 'bunker' },
+    labels: { oneClubLength: '296,176', ballSpot: '66,120', dropOnLine: '80,168' },
+  };
+}
+
 /** Diagrams for a ball in a bunker (Rules 12, 16.1c and 19.3). */
 export const BUNKER_DIAGRAMS = {
   'play-bunker': {
     setting: createBunkerSetting({ bunker: MEDIUM_BUNKER }, { ball: '160,126' }),
     procedure: buildPlayAsItLies,
     labels: { playAsItLies: '160,190' },
+  },
+  'play-beside-bunker': {
+    setting: createBunkerSetting({ bunker: MEDIUM_BUNKER }, { ball: '196,168' }),
+    procedure: buildPlayAsItLies,
+    labels: { playAsItLies: '280,194', bunker: '66,186 112,138' },
   },
   'stroke-and-distance-bunker': {
     setting: createBunkerSetting({ bunker: SMALL_BUNKER }, { flight: '104,166 140,116 206,94' }),
@@ -62,15 +80,11 @@ export const BUNKER_DIAGRAMS = {
   'nearest-relief-no-play-zone-in-bunker': defineNearestRelief('noPlayZone', {
     flowers: '186,100 200,134 168,146 190,162',
   }),
-  'back-on-line-behind-flooded-bunker': {
-    setting: createBunkerSetting(
-      { bunker: SMALL_BUNKER, puddle: '140,80 220,72 250,86 236,108 156,114 128,100' },
-      { ball: '183,92' },
-    ),
-    procedure: buildBackOnLine,
-    options: { distanceBack: 75, excluded: 'bunker' },
-    labels: { oneClubLength: '296,176', ballSpot: '294,110', dropOnLine: '80,168' },
-  },
+  'back-on-line-behind-flooded-bunker': defineReliefBehindBunker('puddle'),
+  'back-on-line-animal-in-bunker': defineReliefBehindBunker('dangerZone', { snake: '218,92' }),
+  'back-on-line-no-play-zone-in-bunker': defineReliefBehindBunker('noPlayZone', {
+    flowers: '146,96 164,88 208,84 230,88',
+  }),
   'replace-bunker': {
     setting: createBunkerSetting({ bunker: MEDIUM_BUNKER }, { ball: '146,124' }),
     procedure: buildReplacement,

@@ -1,4 +1,8 @@
-import { buildDropAtBall, buildEmbeddedRelief } from '../procedures/dropping';
+import {
+  buildDropAtBall,
+  buildEmbeddedRelief,
+  buildStrokeAndDistance,
+} from '../procedures/dropping';
 import { buildNearestRelief } from '../procedures/nearestRelief';
 import { buildPlayAsItLies } from '../procedures/placing';
 import { OPEN_HOLE, WIDE_FAIRWAY } from './commonSettings';
@@ -17,6 +21,17 @@ const CART_PATH = {
   },
   objects: { tree: '22,30 334,24', smallTree: '50,12 302,14' },
   ball: '183,140',
+};
+
+const BALL_NOT_FOUND = {
+  ...OPEN_HOLE,
+  surfaces: {
+    fairway: WIDE_FAIRWAY,
+    groundUnderRepair: '110,76 250,72 284,106 256,140 104,142 78,108',
+  },
+  objects: { ...OPEN_HOLE.objects, soil: '124,100 160,92 236,112' },
+  flight: '130,230 160,150 200,102',
+  isBallLost: true,
 };
 
 /** Defines relief from the surface `condition`, which lies in the fairway and holds the ball. */
@@ -41,6 +56,15 @@ export const FREE_RELIEF_DIAGRAMS = {
     setting: CART_PATH,
     procedure: buildPlayAsItLies,
     labels: { playAsItLies: '276,160' },
+  },
+  'play-obstruction-on-line': {
+    setting: {
+      ...OPEN_HOLE,
+      objects: { ...OPEN_HOLE.objects, building: '168,100' },
+      ball: '154,184',
+    },
+    procedure: buildPlayAsItLies,
+    labels: { playAsItLies: '244,192', building: '276,108 190,108' },
   },
   'nearest-relief-path': {
     setting: CART_PATH,
@@ -76,6 +100,26 @@ export const FREE_RELIEF_DIAGRAMS = {
     objects: { flowers: '172,100 200,108 158,128 202,152 174,158' },
     labelKey: 'noPlayZone',
   }),
+  'nearest-relief-no-play-zone-stance': {
+    setting: {
+      ...OPEN_HOLE,
+      surfaces: {
+        fairway: WIDE_FAIRWAY,
+        noPlayZone: '160,88 198,88 208,150 204,250 154,250 150,150',
+      },
+      objects: { ...OPEN_HOLE.objects, flowers: '176,112 190,134 168,150 188,172 172,204' },
+      ball: '232,140',
+      leftHandedBall: '126,141',
+    },
+    procedure: buildNearestRelief,
+    options: { condition: 'noPlayZone' },
+    labels: { oneClubLength: '294,200', nearestPoint: '294,66', noPlayZone: '76,190 160,190' },
+    leftHandedLabels: {
+      oneClubLength: '64,200',
+      nearestPoint: '64,66',
+      noPlayZone: '282,190 198,190',
+    },
+  },
   'nearest-relief-wrong-green': defineNearestRelief({
     condition: 'wrongGreen',
     outline: '148,86 212,84 236,132 220,198 146,200 124,138',
@@ -83,20 +127,20 @@ export const FREE_RELIEF_DIAGRAMS = {
     labelKey: 'wrongGreen',
   }),
   'nearest-relief-ball-not-found': {
-    setting: {
-      ...OPEN_HOLE,
-      surfaces: {
-        fairway: WIDE_FAIRWAY,
-        groundUnderRepair: '110,76 250,72 284,106 256,140 104,142 78,108',
-      },
-      objects: { ...OPEN_HOLE.objects, soil: '124,100 160,92 236,112' },
-      flight: '130,230 160,150 200,102',
-      isBallLost: true,
-    },
+    setting: BALL_NOT_FOUND,
     procedure: buildNearestRelief,
     options: { condition: 'groundUnderRepair', crossed: 'groundUnderRepair' },
     labels: { oneClubLength: '276,200', nearestPoint: '290,158', lastCrossing: '76,112' },
     leftHandedLabels: { nearestPoint: '64,158' },
+  },
+  'stroke-and-distance-ball-not-found': {
+    setting: { ...BALL_NOT_FOUND, flight: '60,172 130,120 200,102' },
+    procedure: buildStrokeAndDistance,
+    labels: {
+      oneClubLength: '170,200',
+      previousStroke: '180,162',
+      groundUnderRepair: '294,68 260,96',
+    },
   },
   'embedded-relief': {
     setting: {

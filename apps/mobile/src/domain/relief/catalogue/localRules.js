@@ -8,7 +8,22 @@ import { OPEN_HOLE, createCreekSetting } from './commonSettings';
 
 const DISTANT_FAIRWAY = '150,8 216,8 212,70 190,130 186,290 60,290 76,140 116,70';
 const LONG_POND_OUTLINE = '140,72 214,72 228,130 226,200 232,290 126,290 132,200 128,130';
-const CREEK = createCreekSetting('redPenaltyArea');
+
+/** Defines a dropping zone short of a creek that is marked as the surface `penaltyAreaKind`. */
+function defineDroppingZone(penaltyAreaKind) {
+  const creek = createCreekSetting(penaltyAreaKind);
+  return {
+    setting: {
+      ...creek,
+      surfaces: {
+        ...creek.surfaces,
+        droppingZone: '170,134 198,134 218,154 218,182 198,202 170,202 150,182 150,154',
+      },
+    },
+    procedure: buildDroppingZone,
+    labels: { droppingZone: '292,168', penaltyArea: '294,42 294,86' },
+  };
+}
 
 /** Diagrams for Model Local Rules B-2, E-1, E-3 and E-5. */
 export const LOCAL_RULE_DIAGRAMS = {
@@ -47,17 +62,8 @@ export const LOCAL_RULE_DIAGRAMS = {
       outOfBounds: '296,22',
     },
   },
-  'dropping-zone': {
-    setting: {
-      ...CREEK,
-      surfaces: {
-        ...CREEK.surfaces,
-        droppingZone: '170,134 198,134 218,154 218,182 198,202 170,202 150,182 150,154',
-      },
-    },
-    procedure: buildDroppingZone,
-    labels: { droppingZone: '292,168', penaltyArea: '294,42 294,86' },
-  },
+  'dropping-zone': defineDroppingZone('redPenaltyArea'),
+  'dropping-zone-yellow': defineDroppingZone('yellowPenaltyArea'),
   'opposite-side-red': {
     setting: {
       hole: '182,32',

@@ -1,10 +1,10 @@
 import { buildStrokeAndDistance } from '../procedures/dropping';
 import {
   buildBoundaryVerdicts,
-  buildProvisionalInPlay,
   buildProvisionalLimit,
+  buildSecondBallInPlay,
 } from '../procedures/limits';
-import { LEFT_FAIRWAY } from './commonSettings';
+import { LEFT_FAIRWAY, createCreekSetting } from './commonSettings';
 
 const STROKE_AND_DISTANCE_LABELS = { oneClubLength: '204,199', previousStroke: '204,158' };
 
@@ -17,6 +17,16 @@ const WOODED_HOLE = {
     smallTree: '286,22 12,82',
   },
   isBallLost: true,
+};
+
+const BOUNDED_HOLE = {
+  hole: '146,36',
+  surfaces: { fairway: LEFT_FAIRWAY, outOfBounds: '240,-10 370,-10 370,230 300,230' },
+  objects: {
+    tree: '22,38',
+    smallTree: '46,14 12,82',
+    whiteStake: '259,60 271,108 283,156 295,204',
+  },
 };
 
 const REPLAYED_STROKE = {
@@ -38,16 +48,7 @@ export const LOST_BALL_DIAGRAMS = {
     labels: STROKE_AND_DISTANCE_LABELS,
   },
   'stroke-and-distance-out-of-bounds': {
-    setting: {
-      hole: '146,36',
-      surfaces: { fairway: LEFT_FAIRWAY, outOfBounds: '240,-10 370,-10 370,230 300,230' },
-      objects: {
-        tree: '22,38',
-        smallTree: '46,14 12,82',
-        whiteStake: '259,60 271,108 283,156 295,204',
-      },
-      flight: '96,166 160,92 310,80',
-    },
+    setting: { ...BOUNDED_HOLE, flight: '96,166 160,92 310,80' },
     procedure: buildStrokeAndDistance,
     labels: { ...STROKE_AND_DISTANCE_LABELS, outOfBounds: '296,24' },
   },
@@ -68,9 +69,27 @@ export const LOST_BALL_DIAGRAMS = {
   },
   'play-provisional': {
     setting: { ...WOODED_HOLE, ball: '272,82' },
-    procedure: buildProvisionalInPlay,
-    options: { provisionalBall: '120,150' },
-    labels: { inPlay: '206,166' },
+    procedure: buildSecondBallInPlay,
+    options: { secondBall: '120,150' },
+    labels: { inPlay: '206,166', firstBall: '270,124 272,82' },
+  },
+  'play-provisional-out-of-bounds': {
+    setting: { ...BOUNDED_HOLE, ball: '310,80' },
+    procedure: buildSecondBallInPlay,
+    options: { secondBall: '120,150' },
+    labels: { inPlay: '206,166', firstBall: '296,126 310,80', outOfBounds: '296,24' },
+  },
+  'play-second-ball': {
+    setting: { ...WOODED_HOLE, ball: '272,82', isBallLost: false },
+    procedure: buildSecondBallInPlay,
+    options: { secondBall: '120,150' },
+    labels: { inPlay: '206,166', firstBall: '270,124 272,82' },
+  },
+  'play-second-ball-penalty-area': {
+    setting: createCreekSetting('penaltyArea'),
+    procedure: buildSecondBallInPlay,
+    options: { secondBall: '150,180' },
+    labels: { inPlay: '236,194', firstBall: '280,142 212,92', redOrYellow: '294,42' },
   },
   'provisional-in-play': {
     setting: { ...WOODED_HOLE, ball: '250,88' },

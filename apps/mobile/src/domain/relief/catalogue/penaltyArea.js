@@ -11,6 +11,7 @@ import { LEFT_FAIRWAY, createCreekSetting } from './commonSettings';
 const POND_OUTLINE = '220,58 246,4 420,-20 420,190 300,190 236,160 205,116';
 const MARSH_OUTLINE = '190,84 270,46 420,40 420,250 240,250 160,200 156,130';
 const WIDE_MARSH_OUTLINE = '-50,84 70,72 180,70 290,64 420,66 440,290 -70,290';
+const NARROW_MARSH_OUTLINE = '130,70 260,66 420,60 420,124 280,124 140,116 84,94';
 
 const RED_POND = {
   hole: '146,36',
@@ -38,11 +39,29 @@ function createMarshSetting(penaltyAreaKind) {
   };
 }
 
+/** Returns a hole where the ball was played from the surface `penaltyAreaKind` and then lost. */
+function createLostFromMarshSetting(penaltyAreaKind) {
+  return {
+    hole: '172,34',
+    surfaces: {
+      fairway: '110,-20 236,-20 240,90 280,290 10,290 20,150 90,70',
+      deepRough: '262,-20 400,-20 400,50 300,58 256,36',
+      marsh: NARROW_MARSH_OUTLINE,
+      water: '300,80 420,70 420,114 320,116 290,102',
+      [penaltyAreaKind]: NARROW_MARSH_OUTLINE,
+    },
+    objects: { tree: '28,28 342,14', tallGrass: '278,20 300,10 328,42', reeds: '136,98 166,90' },
+    earlierFlight: '66,170 140,140 212,92',
+    flight: '212,92 240,44 304,32',
+    isBallLost: true,
+  };
+}
+
 const WIDE_MARSH_SURFACES = {
   fairway: '110,-20 250,-20 280,120 80,120',
   marsh: WIDE_MARSH_OUTLINE,
   water: '296,92 340,76 420,80 420,160 330,150 300,126',
-  redPenaltyArea: WIDE_MARSH_OUTLINE,
+  penaltyArea: WIDE_MARSH_OUTLINE,
 };
 
 /** Diagrams for a ball in a red or yellow penalty area (Rule 17). */
@@ -74,6 +93,17 @@ export const PENALTY_AREA_DIAGRAMS = {
       yellowStakes: '294,42',
     },
   },
+  'back-on-line-penalty-area': {
+    setting: createCreekSetting('penaltyArea'),
+    procedure: buildBackOnLine,
+    options: { crossed: 'penaltyArea', distanceBack: 56 },
+    labels: {
+      oneClubLength: '294,186',
+      lastCrossing: '294,134',
+      dropOnLine: '76,196',
+      redOrYellow: '294,42',
+    },
+  },
   'stroke-and-distance-red': {
     setting: { ...RED_POND, flight: '80,166 150,108 296,84' },
     procedure: buildStrokeAndDistance,
@@ -83,6 +113,11 @@ export const PENALTY_AREA_DIAGRAMS = {
     setting: { ...createCreekSetting('yellowPenaltyArea'), flight: '66,170 130,116 212,92' },
     procedure: buildStrokeAndDistance,
     labels: { oneClubLength: '174,199', previousStroke: '182,158', yellowStakes: '294,42' },
+  },
+  'stroke-and-distance-penalty-area': {
+    setting: { ...createCreekSetting('penaltyArea'), flight: '66,170 130,116 212,92' },
+    procedure: buildStrokeAndDistance,
+    labels: { oneClubLength: '174,199', previousStroke: '182,158', redOrYellow: '294,42' },
   },
   'play-red': {
     setting: { ...createMarshSetting('redPenaltyArea'), ball: '204,160' },
@@ -94,20 +129,56 @@ export const PENALTY_AREA_DIAGRAMS = {
     procedure: buildPlayAsItLies,
     labels: { playAsItLies: '284,180', yellowStakes: '294,24' },
   },
+  'play-penalty-area': {
+    setting: { ...createMarshSetting('penaltyArea'), ball: '204,160' },
+    procedure: buildPlayAsItLies,
+    labels: { playAsItLies: '284,180', redOrYellow: '294,24' },
+  },
   'stroke-and-distance-inside-penalty-area': {
-    setting: { ...createMarshSetting('redPenaltyArea'), flight: '204,160 214,110 262,90' },
+    setting: { ...createMarshSetting('penaltyArea'), flight: '204,160 214,110 262,90' },
     procedure: buildStrokeAndDistance,
-    options: { within: 'redPenaltyArea' },
-    labels: { oneClubLength: '96,196', previousStroke: '90,136', penaltyArea: '294,24 268,64' },
+    options: { within: 'penaltyArea' },
+    labels: { oneClubLength: '96,196', previousStroke: '90,136', redOrYellow: '294,24' },
   },
   'last-stroke-outside-penalty-area': {
     setting: {
-      ...createMarshSetting('redPenaltyArea'),
+      ...createMarshSetting('penaltyArea'),
       earlierFlight: '76,166 130,140 196,136',
       flight: '196,136 214,100 262,90',
     },
     procedure: buildLastStrokeOutside,
-    labels: { oneClubLength: '184,198', lastStrokeOutside: '78,114', penaltyArea: '294,24 268,64' },
+    labels: { oneClubLength: '184,198', lastStrokeOutside: '78,114', redOrYellow: '294,24' },
+  },
+  'stroke-and-distance-lost-from-penalty-area': {
+    setting: createLostFromMarshSetting('penaltyArea'),
+    procedure: buildStrokeAndDistance,
+    options: { within: 'penaltyArea' },
+    labels: { oneClubLength: '294,166', previousStroke: '160,186', redOrYellow: '64,70 104,94' },
+  },
+  'lateral-lost-from-penalty-area': {
+    setting: createLostFromMarshSetting('redPenaltyArea'),
+    procedure: buildLateralRelief,
+    labels: { twoClubLengths: '296,201', lastCrossing: '296,101', redStakes: '64,54 104,88' },
+  },
+  'back-on-line-lost-from-penalty-area': {
+    setting: createLostFromMarshSetting('penaltyArea'),
+    procedure: buildBackOnLine,
+    options: { crossed: 'penaltyArea', distanceBack: 52 },
+    labels: {
+      oneClubLength: '296,196',
+      lastCrossing: '296,152',
+      dropOnLine: '68,198',
+      redOrYellow: '64,70 104,94',
+    },
+  },
+  'last-stroke-outside-lost-from-penalty-area': {
+    setting: createLostFromMarshSetting('penaltyArea'),
+    procedure: buildLastStrokeOutside,
+    labels: {
+      oneClubLength: '174,199',
+      lastStrokeOutside: '64,106',
+      redOrYellow: '294,156 294,124',
+    },
   },
   'nearest-relief-animal-in-penalty-area': {
     setting: {
@@ -120,9 +191,13 @@ export const PENALTY_AREA_DIAGRAMS = {
       ball: '176,118',
     },
     procedure: buildNearestRelief,
-    options: { condition: 'dangerZone', within: 'redPenaltyArea' },
-    labels: { oneClubLength: '84,184', nearestPoint: '66,50', penaltyArea: '294,36 284,80' },
-    leftHandedLabels: { oneClubLength: '274,184', nearestPoint: '292,50', penaltyArea: '66,100' },
+    options: { condition: 'dangerZone', within: 'penaltyArea' },
+    labels: { oneClubLength: '84,184', nearestPoint: '66,50', redOrYellow: '294,36 284,66' },
+    leftHandedLabels: {
+      oneClubLength: '274,184',
+      nearestPoint: '292,50',
+      redOrYellow: '66,40 66,74',
+    },
   },
   'nearest-relief-no-play-zone-in-penalty-area': {
     setting: {
@@ -140,18 +215,18 @@ export const PENALTY_AREA_DIAGRAMS = {
       leftHandedBall: '120,141',
     },
     procedure: buildNearestRelief,
-    options: { condition: 'noPlayZone', within: 'redPenaltyArea' },
+    options: { condition: 'noPlayZone', within: 'penaltyArea' },
     labels: {
       oneClubLength: '294,200',
       nearestPoint: '294,60',
       noPlayZone: '76,190 160,190',
-      penaltyArea: '76,100',
+      redOrYellow: '66,40 66,74',
     },
     leftHandedLabels: {
       oneClubLength: '64,200',
       nearestPoint: '64,60',
       noPlayZone: '282,190 198,190',
-      penaltyArea: '294,36 284,80',
+      redOrYellow: '294,36 284,66',
     },
   },
 };

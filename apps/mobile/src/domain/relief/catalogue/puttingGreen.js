@@ -1,5 +1,11 @@
 import { buildNearestRelief, buildReliefOnGreen } from '../procedures/nearestRelief';
-import { buildPlaceAtBall, buildReplacement, buildReplayedPutt } from '../procedures/placing';
+import {
+  buildBallCollision,
+  buildPlaceAtBall,
+  buildPlayAsItLies,
+  buildReplacement,
+  buildReplayedPutt,
+} from '../procedures/placing';
 
 function createGreenSetting({ surfaces, ...overrides }) {
   return {
@@ -12,6 +18,19 @@ function createGreenSetting({ surfaces, ...overrides }) {
     ...overrides,
   };
 }
+
+const APPROACH_FAIRWAY = '10,-40 348,-40 366,110 330,270 30,270 -8,110';
+const DEEP_GREEN = '40,-30 318,-30 326,90 250,142 110,142 32,90';
+
+const SPRINKLER_ON_LINE = {
+  hole: '179,36',
+  surfaces: {
+    fairway: APPROACH_FAIRWAY,
+    green: '50,-30 308,-30 316,60 240,102 120,102 42,60',
+    sprinkler: '173,109 191,109 191,127 173,127',
+  },
+  ball: '182,164',
+};
 
 /** Diagrams for a ball on or beside the putting green (Rules 13, 14.6c, 15.2a and 16.1d). */
 export const PUTTING_GREEN_DIAGRAMS = {
@@ -33,6 +52,22 @@ export const PUTTING_GREEN_DIAGRAMS = {
     }),
     procedure: buildReplayedPutt,
     labels: { previousStroke: '130,196' },
+  },
+  'putt-hits-ball': {
+    setting: createGreenSetting({ flight: '190,200 214,66 122,96' }),
+    procedure: buildBallCollision,
+    options: { otherBallSpot: '194,102', movedTo: '262,76' },
+    labels: { playAsItLies: '90,140', otherBall: '274,134' },
+  },
+  'shot-hits-ball': {
+    setting: {
+      hole: '179,36',
+      surfaces: { fairway: APPROACH_FAIRWAY, green: DEEP_GREEN },
+      flight: '190,226 214,50 122,84',
+    },
+    procedure: buildBallCollision,
+    options: { otherBallSpot: '193,96', movedTo: '262,70' },
+    labels: { playAsItLies: '90,128', otherBall: '274,128' },
   },
   'beneath-movable-obstruction-on-green': {
     setting: createGreenSetting({
@@ -77,16 +112,27 @@ export const PUTTING_GREEN_DIAGRAMS = {
     labels: { placeHere: '78,182', noPlayZone: '290,146 202,146' },
     leftHandedLabels: { placeHere: '282,182', noPlayZone: '70,146 158,146' },
   },
-  'nearest-relief-sprinkler': {
+  'play-puddle-on-line': {
     setting: {
       hole: '179,36',
       surfaces: {
-        fairway: '10,-40 348,-40 366,110 330,270 30,270 -8,110',
-        green: '50,-30 308,-30 316,60 240,102 120,102 42,60',
-        sprinkler: '173,109 191,109 191,127 173,127',
+        fairway: APPROACH_FAIRWAY,
+        green: DEEP_GREEN,
+        puddle: '156,76 198,72 218,90 204,112 162,114 146,94',
       },
-      ball: '182,164',
+      objects: { ripple: '198,88 166,100' },
+      ball: '184,176',
     },
+    procedure: buildPlayAsItLies,
+    labels: { playAsItLies: '274,190', temporaryWater: '290,98 204,98', puttingGreen: '96,50' },
+  },
+  'play-sprinkler-on-line': {
+    setting: SPRINKLER_ON_LINE,
+    procedure: buildPlayAsItLies,
+    labels: { playAsItLies: '272,182', sprinkler: '268,120 188,118' },
+  },
+  'nearest-relief-sprinkler': {
+    setting: SPRINKLER_ON_LINE,
     procedure: buildNearestRelief,
     options: { condition: 'sprinkler', includesLineOfPlay: true },
     labels: { oneClubLength: '226,200', nearestPoint: '84,114', sprinkler: '268,120 188,118' },

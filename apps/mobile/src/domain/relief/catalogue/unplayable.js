@@ -81,6 +81,11 @@ export const UNPLAYABLE_DIAGRAMS = {
     options: { clubLengths: 2, excluded: 'outOfBounds' },
     labels: { twoClubLengths: '84,196', ballSpot: '70,52', outOfBounds: '296,70' },
   },
+  'play-bad-lie': {
+    setting: BAD_LIE,
+    procedure: buildPlayAsItLies,
+    labels: { playAsItLies: '220,162' },
+  },
   'back-on-line-general': {
     setting: BAD_LIE,
     procedure: buildBackOnLine,

@@ -10,9 +10,10 @@ import { createBallMarker, createMarker } from './annotations';
 const ARC_OVERHANG = 22;
 const BACK_LINE_END_Y = DIAGRAM_HEIGHT - 3;
 
-/** Returns the spot of the ball, or the point where it last crossed the edge of `crossed`. */
+/** Returns the spot of the ball, or the point where it last crossed into `crossed`. */
 export function findBallSpot(course, crossed) {
-  return crossed ? findLastCrossing(course.flight, course.surfaces[crossed]) : course.ball;
+  if (!crossed) return course.ball;
+  return findLastCrossing(course.earlierFlight ?? course.flight, course.surfaces[crossed]);
 }
 
 /** Builds a relief area of `clubLengths` around `referencePoint`, no nearer the hole. */
@@ -42,7 +43,7 @@ export function buildDropAtBall(course, { clubLengths, within, excluded }) {
 /** Builds lateral relief from the red penalty area (Rule 17.1d(3)). */
 export function buildLateralRelief(course) {
   const penaltyArea = course.surfaces.redPenaltyArea;
-  const referencePoint = findLastCrossing(course.flight, penaltyArea);
+  const referencePoint = findBallSpot(course, 'redPenaltyArea');
   return buildDrop(course, { referencePoint, clubLengths: 2, excludedAreas: [penaltyArea] });
 }
 
@@ -53,8 +54,7 @@ export function buildStrokeAndDistance(course, { within }) {
 
 /** Builds the drop where the last stroke outside a penalty area was made (Rule 17.2a(2)). */
 export function buildLastStrokeOutside(course) {
-  const drop = buildDrop(course, { referencePoint: course.earlierFlight[0] });
-  return { ...drop, markers: [...drop.markers, createMarker('formerBall', course.flight[0])] };
+  return buildDrop(course, { referencePoint: course.earlierFlight[0] });
 }
 
 /** Builds back-on-the-line relief for a drop `distanceBack` behind the spot (Rule 14.3b(3)). */

@@ -80,9 +80,9 @@ export function buildProvisionalLimit(course, { fartherBall, nearerBall }) {
   };
 }
 
-/** Builds the next stroke with `provisionalBall` once the original ball is lost (Rule 18.3c(2)). */
-export function buildProvisionalInPlay(course, { provisionalBall }) {
-  const inPlay = parsePoint(provisionalBall);
+/** Builds the next stroke with `secondBall` once it is the ball in play (Rules 18.1 and 18.3c). */
+export function buildSecondBallInPlay(course, { secondBall }) {
+  const inPlay = parsePoint(secondBall);
   return {
     lines: [createArrow(inPlay, course.hole)],
     markers: [createBallMarker(course), createMarker('ballOnSpot', inPlay)],

@@ -44,6 +44,17 @@ export function buildReplacement({ ball }, { movedTo }) {
   return buildPlacement(parsePoint(movedTo), ball, ARROW_BEND);
 }
 
+/** Builds the return of a struck ball from `movedTo` to `otherBallSpot` (Rules 9.6 and 11.1). */
+export function buildBallCollision({ ball }, { otherBallSpot, movedTo }) {
+  const otherBall = parsePoint(otherBallSpot);
+  const placement = buildPlacement(parsePoint(movedTo), otherBall, ARROW_BEND);
+  return {
+    ...placement,
+    markers: [...placement.markers, createMarker('ballOnSpot', ball)],
+    labelTargets: { playAsItLies: ball, otherBall },
+  };
+}
+
 /** Builds the placing of a ball where the previous putt was made (Rule 14.6c). */
 export function buildReplayedPutt({ ball, flight }) {
   return buildPlacement(ball, flight[0], ARROW_BEND);
