@@ -55,6 +55,14 @@ describe('highlightResult', () => {
     expect(getMatchedTexts(titleSpans)).toEqual(expectedTexts);
   });
 
+  it('does not correct a short unknown word in a sentence to another word', () => {
+    const query = 'what do i do if it is on a flap of it';
+
+    const { titleSpans } = highlightResult(content, query, { title: 'Flag', text: '' });
+
+    expect(getMatchedTexts(titleSpans)).toEqual([]);
+  });
+
   it('starts the excerpt near the rarest match', () => {
     const excerpt = getExcerpt('ball snake', `${FILLER}A snake is dangerous. ${FILLER}`);
 

@@ -26,7 +26,8 @@ function rateLatinMatch(vocabulary, { stem, prefix }, isWordStart, ending) {
 
 function matchLatinAt(vocabulary, form, text, start) {
   const isWordStart = !isAlphanumericAt(text, start - 1);
-  if (!isWordStart && !vocabulary.hasCompounds) return null;
+  const mayBePart = vocabulary.hasCompounds && form.stem.length >= MIN_COMPOUND_PART_LENGTH;
+  if (!isWordStart && !mayBePart) return null;
   const stemEnd = start + form.stem.length;
   let wordEnd = stemEnd;
   while (isAlphanumericAt(text, wordEnd)) wordEnd += 1;

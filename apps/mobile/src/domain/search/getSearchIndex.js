@@ -46,6 +46,7 @@ function buildSearchIndex(content) {
       keywords: buildField(keywordLists, ','),
       body: buildField(documents.map(({ text, context = '' }) => `${text}\n${context}`)),
     },
+    queryCache: new Map(),
     wordCache: new Map(),
     matchCache: new Map(),
   };

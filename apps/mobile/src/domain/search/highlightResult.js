@@ -10,8 +10,12 @@ const LEAD_LENGTH = 24;
 const WIDE_CHARACTER_PATTERN = /[\u3040-\ud7a3]/;
 const ELLIPSIS = '…';
 
-/** Normalises `text`, with the offset in `text` of each normalised character and of the end. */
+/** Normalises `text`. `getOffset` converts an offset in the result to the offset in `text`. */
 function normalizeWithOffsets(text) {
+  const normalizedText = normalizeText(text);
+  if (normalizedText.length === text.length)
+    return { normalizedText, getOffset: (offset) => offset };
+
   const offsets = [];
   const parts = [...text.matchAll(/([ -~]+)|[^]/g)].map(({ 0: part, 1: asciiRun, index }) => {
     const normalizedPart = normalizeText(part);
@@ -21,16 +25,16 @@ function normalizeWithOffsets(text) {
     return normalizedPart;
   });
   offsets.push(text.length);
-  return { normalizedText: parts.join(''), offsets };
+  return { normalizedText: parts.join(''), getOffset: (offset) => offsets[offset] };
 }
 
 function findRanges(vocabulary, concepts, text) {
-  const { normalizedText, offsets } = normalizeWithOffsets(text);
+  const { normalizedText, getOffset } = normalizeWithOffsets(text);
   return concepts
     .flatMap((concept) =>
       concept.forms
         .flatMap((form) => findOccurrences(vocabulary, form, normalizedText))
-        .map(({ start, end }) => ({ start: offsets[start], end: offsets[end], concept })),
+        .map(({ start, end }) => ({ start: getOffset(start), end: getOffset(end), concept })),
     )
     .sort((a, b) => a.start - b.start || b.end - a.end);
 }

@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import { getCached } from './getCached';
 import { isCjk, isHangul, normalizeText, splitWords } from './normalizeText';
 import { parseRuleNumber } from './parseRuleNumber';
@@ -8,11 +9,13 @@ import { getSynonymKey, stemWord } from './vocabulary';
 const MAX_QUERY_LENGTH = 800;
 const MAX_CONCEPT_COUNT = 40;
 const MAX_SYNONYM_WORD_COUNT = 5;
+const MIN_SENTENCE_WORD_COUNT = 8;
+const MAX_SHORT_WORD_LENGTH = 5;
 const SYNONYM_WEIGHT = 0.9;
 const WEAK_WORD_WEIGHT = 0.5;
 
 function normalizeQuery({ characterVariants }, query) {
-  const characters = query.trimStart().slice(0, MAX_QUERY_LENGTH).split('');
+  const characters = query.split('');
   return normalizeText(
     characters.map((character) => characterVariants[character] ?? character).join(''),
   );
@@ -23,6 +26,21 @@ function resolveWord(index, word, isIncomplete) {
   return getCached(index.wordCache, `${word}:${isIncomplete}`, () =>
     resolve(index, word, isIncomplete),
   );
+}
+
+/** In a sentence, a short word with one different letter is rarely a typo: "flat" is not "flag". */
+function isUnlikelyCorrection(typedWord, word) {
+  const isShort = !isCjk(word) && word.length <= MAX_SHORT_WORD_LENGTH;
+  return isShort && word.length === typedWord.length && distance(typedWord, word) === 1;
+}
+
+function resolveWords(index, typedWords, endsIncomplete) {
+  const isSentence = typedWords.length >= MIN_SENTENCE_WORD_COUNT;
+  return typedWords.flatMap((typedWord, wordIndex) => {
+    const isIncomplete = endsIncomplete && wordIndex === typedWords.length - 1;
+    const words = resolveWord(index, typedWord, isIncomplete);
+    return isSentence ? words.filter((word) => !isUnlikelyCorrection(typedWord, word)) : words;
+  });
 }
 
 /** Groups `words` into the longest phrases that have synonyms, and single words otherwise. */
@@ -92,21 +110,24 @@ function isCompleteWord({ vocabulary, fields }, { text, synonyms }) {
   return synonyms.includes(text) || fields.title.text.includes(` ${text} `);
 }
 
-/**
- * Parses `query` into a rule number and concepts. A concept is one word or phrase of the query with
- * all the forms that count as a match for it. The last word also matches as a prefix.
- * @returns {{ ruleIds: string[], concepts: { key: string, forms: object[], weight: number }[] }}
- */
-export function parseQuery(index, query) {
+function parseUncachedQuery(index, query) {
   const { vocabulary } = index;
   const { ruleIds, text } = parseRuleNumber(vocabulary, normalizeQuery(vocabulary, query));
-  const typedWords = splitWords(text);
   const endsIncomplete = splitWords(text.slice(-1)).length > 0;
-  const words = typedWords.flatMap((word, wordIndex) =>
-    resolveWord(index, word, endsIncomplete && wordIndex === typedWords.length - 1),
-  );
+  const words = resolveWords(index, splitWords(text), endsIncomplete);
   const phrases = groupPhrases(vocabulary, words);
   const lastPhrase = phrases[phrases.length - 1];
   const endsInPrefix = endsIncomplete && lastPhrase && !isCompleteWord(index, lastPhrase);
   return { ruleIds, concepts: buildConcepts(vocabulary, phrases, endsInPrefix) };
+}
+
+/**
+ * Parses `query` into a rule number and concepts. A concept is one word or phrase of the query with
+ * all the forms that count as a match for it. The last word also matches as a prefix.
+ * The result is cached, because each highlighted row needs it.
+ * @returns {{ ruleIds: string[], concepts: { key: string, forms: object[], weight: number }[] }}
+ */
+export function parseQuery(index, query) {
+  const text = query.trimStart().slice(0, MAX_QUERY_LENGTH);
+  return getCached(index.queryCache, text, () => parseUncachedQuery(index, text));
 }

@@ -3,6 +3,8 @@ import { getSearchIndex } from './getSearchIndex';
 import { parseQuery } from './parseQuery';
 import { rankDocuments } from './rankDocuments';
 
+const resultByDocument = new WeakMap();
+
 /** Returns the first of `ruleIds` that exists, followed by the sub-rules under it. */
 function findNumberedDocuments(documents, ruleIds) {
   const ruleId = ruleIds.find((candidate) => documents.some(({ id }) => id === candidate));
@@ -22,13 +24,19 @@ function buildResult({ type, id, situationId, ruleRefs, title, text }) {
   };
 }
 
+function getResult(document) {
+  if (!resultByDocument.has(document)) resultByDocument.set(document, buildResult(document));
+  return resultByDocument.get(document);
+}
+
 /**
  * Searches the Caddie cases, rules, sub-rules and terms of `content`, best match first.
  * @param {object} content The result of `loadContent`.
  * @param {string} query Words, a whole question or a rule number, as typed.
  * @param {{ limit?: number, types?: ('case' | 'subRule' | 'rule' | 'term')[] }} [options]
  * @returns {{ type: string, id: string, situationId?: string, ruleRefs: string[], title: string,
- *   text: string }[]} The id of a rule is its number as a string.
+ *   text: string }[]} The id of a rule is its number as a string. Results are shared between
+ *   calls, so they must not be modified.
  */
 export function searchContent(content, query, { limit = 30, types } = {}) {
   if (query.trim() === '') return [];
@@ -39,5 +47,5 @@ export function searchContent(content, query, { limit = 30, types } = {}) {
     ...findNumberedDocuments(index.documents, ruleIds).filter(isIncluded),
     ...rankDocuments(index, concepts, isIncluded).slice(0, limit),
   ]);
-  return [...documents].slice(0, limit).map(buildResult);
+  return [...documents].slice(0, limit).map(getResult);
 }
