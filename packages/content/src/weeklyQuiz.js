@@ -1,22 +1,8 @@
 import WEEKLY_POOL from '../data/weekly-pool.json' with { type: 'json' };
 import { getWeekIndex } from './isoWeek.js';
+import { shuffleWithSeed } from './shuffle.js';
 
 export const WEEKLY_QUESTION_COUNT = 10;
-
-// Park-Miller generator. Every product is below 2^53, so all JavaScript engines agree.
-const MODULUS = 2 ** 31 - 1;
-const MULTIPLIER = 48271;
-
-function shuffleWithSeed(items, seed) {
-  const shuffled = [...items];
-  let state = seed;
-  for (let index = shuffled.length - 1; index > 0; index -= 1) {
-    state = (state * MULTIPLIER) % MODULUS;
-    const swapIndex = state % (index + 1);
-    [shuffled[index], shuffled[swapIndex]] = [shuffled[swapIndex], shuffled[index]];
-  }
-  return shuffled;
-}
 
 /**
  * Returns the ids of the questions that everyone plays in the ISO week `week`, in order.
