@@ -1,11 +1,8 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [path.resolve(__dirname, '../../packages/content')],
+  // The linked content package resolves Babel's helpers from this directory.
+  resolver: { nodeModulesPaths: [path.resolve(__dirname, 'node_modules')] },
+});
