@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import SectionTitle from '../../design-system/components/SectionTitle';
+import { groupOptions } from '../../domain/caddieOptions';
+import { selectPlayFormat } from '../../store/settingsSlice';
+import { casePropType } from '../propTypes';
+import OptionCard from './OptionCard';
+
+function renderCards(options, firstNumber = 1) {
+  return options.map((option, index) => (
+    <OptionCard key={option.id} option={option} number={firstNumber + index} />
+  ));
+}
+
+/** A case's choices, then the consequences of a breach, then its Local Rule options. */
+export default function CaseOptions({ situationCase }) {
+  const { t } = useTranslation('caddie');
+  const { choices, breaches, localRuleOptions } = groupOptions(
+    situationCase,
+    useSelector(selectPlayFormat),
+  );
+  return (
+    <>
+      {renderCards(choices)}
+      {breaches.length > 0 && (
+        <SectionTitle title={t(choices.length > 0 ? 'ifBreached' : 'consequences')} />
+      )}
+      {renderCards(breaches)}
+      {localRuleOptions.length > 0 && <SectionTitle title={t('localRules')} />}
+      {renderCards(localRuleOptions, choices.length + 1)}
+    </>
+  );
+}
+
+CaseOptions.propTypes = { situationCase: casePropType.isRequired };
