@@ -1,0 +1,45 @@
+import PropTypes from 'prop-types';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import AppearanceProvider from './context/AppearanceProvider';
+import { DialogProvider } from './context/DialogContext';
+import { ServicesContext } from './context/ServicesContext';
+import ToastHost from './design-system/components/ToastHost';
+import AppNavigation from './navigation/AppNavigation';
+import { createAppStore } from './store/createAppStore';
+import { launchApp, subscribeToDevice } from './store/lifecycleThunks';
+
+/** The root component. An entry file supplies `services`; see ServicesContext for their shape. */
+export default function App({ services, initialNavigationState }) {
+  const [store] = useState(() => createAppStore(services));
+
+  useEffect(() => {
+    const unsubscribe = store.dispatch(subscribeToDevice());
+    store.dispatch(launchApp());
+    return unsubscribe;
+  }, [store]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesContext value={services}>
+          <Provider store={store}>
+            <AppearanceProvider>
+              <DialogProvider>
+                <AppNavigation initialState={initialNavigationState} />
+              </DialogProvider>
+              <ToastHost />
+            </AppearanceProvider>
+          </Provider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+App.propTypes = {
+  services: PropTypes.shape({}).isRequired,
+  initialNavigationState: PropTypes.shape({}),
+};

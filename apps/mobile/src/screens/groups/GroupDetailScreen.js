@@ -1,0 +1,49 @@
+import { useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import OfflineBanner from '../../components/common/OfflineBanner';
+import QueryStatus from '../../components/common/QueryStatus';
+import GroupView from '../../components/groups/GroupView';
+import Illustration from '../../components/illustrations/Illustration';
+import EmptyState from '../../design-system/components/EmptyState';
+import Screen from '../../design-system/components/Screen';
+import ScreenBody from '../../design-system/components/ScreenBody';
+import ScreenHeader from '../../design-system/components/ScreenHeader';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useGetGroupQuery } from '../../store/api/groupsApi';
+
+/** Loads the group `groupId`. */
+export default function GroupDetailScreen() {
+  const { t } = useTranslation('groups');
+  const goBack = useGoBack();
+  const refreshControl = useRefreshControl();
+  const query = useGetGroupQuery({ groupId: useRoute().params.groupId });
+  const isGone = query.error?.code === 'GROUP_NOT_FOUND';
+  const status = <QueryStatus query={query} />;
+
+  if (query.currentData && !isGone) {
+    return (
+      <Screen>
+        <GroupView group={query.currentData} status={status} refreshControl={refreshControl} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <ScreenHeader title={t('group')} />
+      <ScreenBody refreshControl={refreshControl}>
+        <OfflineBanner />
+        {isGone ? (
+          <EmptyState
+            picture={<Illustration id="empty-fairway" />}
+            title={t('goneTitle')}
+            message={t('errors:GROUP_NOT_FOUND')}
+            action={{ label: t('common:actions.ok'), onPress: goBack }}
+          />
+        ) : (
+          status
+        )}
+      </ScreenBody>
+    </Screen>
+  );
+}
