@@ -102,10 +102,12 @@ module.exports = {
     {
       files: ['apps/mobile/**/*.js'],
       extends: ['airbnb', 'airbnb/hooks', 'plugin:react/jsx-runtime', 'prettier'],
+      globals: { requestAnimationFrame: 'readonly' },
       settings: { react: { version: '19.2' }, 'import/ignore': ['node_modules'] },
       rules: {
         ...SHARED_RULES,
         'react/jsx-filename-extension': 'off',
+        'react/jsx-no-bind': ['error', { allowArrowFunctions: true, allowFunctions: true }],
         'react/jsx-props-no-spreading': 'off',
         // React 19 ignores defaultProps; optional props use default arguments.
         'react/require-default-props': 'off',
@@ -116,5 +118,7 @@ module.exports = {
     { files: ['apps/mobile/src/**/*.js', 'packages/content/src/**/*.js'], rules: HERMES_RULES },
     { files: ['apps/mobile/__tests__/**/*.js'], env: { jest: true } },
     { files: ['apps/mobile/dev/preview/**/*.js', 'e2e/**/*.js'], env: { browser: true } },
+    // The apps are not installable packages, so repository-wide code imports them by path.
+    { files: ['{e2e,scripts,tests}/**/*.js'], rules: { 'import/no-relative-packages': 'off' } },
   ],
 };

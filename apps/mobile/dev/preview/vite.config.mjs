@@ -30,7 +30,7 @@ export default defineConfig(({ mode }) => ({
     chunkSizeWarningLimit: Infinity,
     reportCompressedSize: false,
     rolldownOptions: {
-      input: ['index.html', 'gallery.html'].map((page) =>
+      input: ['index.html', 'app.html', 'gallery.html'].map((page) =>
         fileURLToPath(new URL(page, import.meta.url)),
       ),
       moduleTypes: { '.js': 'jsx' },

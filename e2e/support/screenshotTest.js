@@ -1,0 +1,38 @@
+import path from 'node:path';
+import { findLayoutFaults, scaleText } from './layoutChecks.js';
+import { expect, test as appTest } from './test.js';
+
+const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
+const ANIMATION_SETTLE_MS = 450;
+const NOTCHED_INSETS = { top: 47, bottom: 34 };
+const SMALL_PHONE_INSETS = { top: 24, bottom: 16 };
+
+/** Returns the file for the screenshot `name` of the running project. */
+export function getScreenshotPath(name) {
+  return path.join(OUTPUT_DIRECTORY, appTest.info().project.name, `${name}.png`);
+}
+
+/** `test` with `capture(name)`, which saves a screenshot and checks the screen's layout. */
+export const test = appTest.extend({
+  textScale: [1, { option: true }],
+  capture: async ({ app, page, viewport, textScale }, use) => {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: viewport.height > 800 ? NOTCHED_INSETS : SMALL_PHONE_INSETS,
+    });
+    const pageErrors = [];
+    page.on('pageerror', (error) => pageErrors.push(error.message));
+
+    await use(async (name) => {
+      await page.waitForTimeout(ANIMATION_SETTLE_MS);
+      if (textScale !== 1) await page.evaluate(scaleText, textScale);
+      await page.screenshot({ path: getScreenshotPath(name) });
+      const hasCrashed = await app.getText('common:crash.message').isVisible();
+      expect(hasCrashed).toBe(name === 'crash');
+      expect
+        .soft(await page.evaluate(findLayoutFaults, { allowsSplitWords: textScale > 1 }), name)
+        .toEqual([]);
+    });
+    expect(pageErrors).toEqual([]);
+  },
+});
