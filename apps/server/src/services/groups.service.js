@@ -59,11 +59,12 @@ export function listGroups({ database, user }) {
 /** Returns a group with its members: the owner first, then in the order of joining. */
 export async function getGroup(context, groupId) {
   const group = await requireMembership(context, groupId);
+  // PostgreSQL plans a join as a full scan of a medium-sized `users`; the subquery uses its index.
   const members = await context.database.query(
-    `SELECT users.id AS "userId", display_name AS "displayName"
-     FROM memberships JOIN users ON users.id = memberships.user_id
-     WHERE group_id = $1
-     ORDER BY users.id = $2 DESC, joined_at, users.id`,
+    `SELECT user_id AS "userId",
+       (SELECT display_name FROM users WHERE id = user_id) AS "displayName"
+     FROM memberships WHERE group_id = $1
+     ORDER BY user_id = $2 DESC, joined_at, user_id`,
     [groupId, group.ownerId],
   );
   return { ...group, memberCount: members.length, members };

@@ -17,12 +17,12 @@ export async function listOpponents({ database, clock, user }) {
        SELECT id, CASE WHEN challenger_id = $1 THEN opponent_id ELSE challenger_id END AS user_id
        FROM duels WHERE week = $2 AND $1 IN (challenger_id, opponent_id)
      )
-     SELECT users.id AS "userId", users.display_name AS "displayName",
+     SELECT shared.user_id AS "userId",
+       (SELECT display_name FROM users WHERE users.id = shared.user_id) AS "displayName",
        shared.group_names AS "groupNames", attempt.score, own_duels.id AS "duelId"
      FROM shared
-     JOIN users ON users.id = shared.user_id
-     LEFT JOIN weekly_attempts attempt ON attempt.user_id = users.id AND attempt.week = $2
-     LEFT JOIN own_duels ON own_duels.user_id = users.id`,
+     LEFT JOIN weekly_attempts attempt ON attempt.user_id = shared.user_id AND attempt.week = $2
+     LEFT JOIN own_duels ON own_duels.user_id = shared.user_id`,
     [user.id, getIsoWeek(clock.getNowMs())],
   );
   return opponents.sort((first, second) => collator.compare(first.displayName, second.displayName));

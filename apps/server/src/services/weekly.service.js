@@ -10,18 +10,19 @@ import {
 } from '@redstake/content';
 import { ApiError } from '../lib/errors.js';
 
-/** Takes a group id and a week. It reads one attempt per member by primary key. */
+/**
+ * Takes a group id and a week, and reads one user and one attempt per member by primary key. The
+ * name is a subquery because PostgreSQL plans a join as a full scan of a medium-sized `users`.
+ */
 export const LEADERBOARD_SQL = `
-  SELECT users.id AS "userId", users.display_name AS "displayName",
-    CASE WHEN attempt.score IS NOT NULL THEN row_number() OVER ranking END::int AS rank,
-    attempt.score, attempt.finished_at AS "finishedAt"
-  FROM memberships
-  JOIN users ON users.id = memberships.user_id
-  LEFT JOIN weekly_attempts attempt ON attempt.user_id = users.id AND attempt.week = $2
-  WHERE memberships.group_id = $1
-  WINDOW ranking AS (
-    ORDER BY attempt.score DESC NULLS LAST, attempt.finished_at, memberships.joined_at, users.id
-  )
+  SELECT member.user_id AS "userId",
+    (SELECT display_name FROM users WHERE id = member.user_id) AS "displayName",
+    CASE WHEN score IS NOT NULL THEN row_number() OVER ranking END::int AS rank,
+    score, finished_at AS "finishedAt"
+  FROM memberships member
+  LEFT JOIN weekly_attempts attempt ON attempt.user_id = member.user_id AND attempt.week = $2
+  WHERE member.group_id = $1
+  WINDOW ranking AS (ORDER BY score DESC NULLS LAST, finished_at, joined_at, member.user_id)
   ORDER BY row_number() OVER ranking`;
 
 function requireValidWeek(week) {
