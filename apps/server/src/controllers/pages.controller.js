@@ -1,4 +1,4 @@
-import { negotiateLanguage, renderPage } from '../lib/pages.js';
+import { negotiateLanguage, renderErrorPage, renderPage } from '../lib/pages.js';
 import { findCertificateBySlug } from '../services/certificates.service.js';
 
 function renderLegalPage(request, documentKey) {
@@ -18,7 +18,7 @@ export async function getCertificatePage(request, response) {
     const publicUrl = request.context.config.PUBLIC_URL;
     response.send(renderPage('certificate', certificate.language, { certificate, publicUrl }));
   } else {
-    response.status(404).send(renderPage('notFound', negotiateLanguage(request)));
+    response.status(404).send(renderErrorPage(request, 404));
   }
 }
 

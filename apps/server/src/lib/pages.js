@@ -37,3 +37,9 @@ export function negotiateLanguage(request) {
 export function renderPage(viewName, language, data = {}) {
   return eta.render(viewName, { ...data, language, t: translations.getFixedT(language) });
 }
+
+/** Renders the page for an error `status`: not found for 404, otherwise unavailable. */
+export function renderErrorPage(request, status) {
+  const errorKey = status === 404 ? 'notFound' : 'unavailable';
+  return renderPage('error', negotiateLanguage(request), { errorKey });
+}

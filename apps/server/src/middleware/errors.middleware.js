@@ -1,5 +1,5 @@
 import { ApiError } from '../lib/errors.js';
-import { negotiateLanguage, renderPage } from '../lib/pages.js';
+import { renderErrorPage } from '../lib/pages.js';
 
 // Express, its body parser and the OpenAPI validator report client errors by status.
 const ERROR_CODE_BY_STATUS = {
@@ -22,7 +22,7 @@ export function rejectUnknownRoute(request) {
   throw new ApiError('NOT_FOUND', `no route for ${request.method} ${request.path}`);
 }
 
-/** Sends `error` as `{ code, message }`, or the not-found page to a browser on an unknown path. */
+/** Sends `error` as `{ code, message }`, or as a page if the client is a browser. */
 export function handleError(error, request, response, next) {
   if (response.headersSent) {
     next(error);
@@ -34,8 +34,9 @@ export function handleError(error, request, response, next) {
   if (status >= 500) response.err = error;
   if (status === 401) response.set('WWW-Authenticate', 'Bearer');
 
-  if (code === 'NOT_FOUND' && request.accepts(['json', 'html']) === 'html') {
-    response.status(status).send(renderPage('notFound', negotiateLanguage(request)));
+  const hasErrorPage = code === 'NOT_FOUND' || status >= 500;
+  if (hasErrorPage && request.accepts(['json', 'html']) === 'html') {
+    response.status(status).send(renderErrorPage(request, status));
   } else {
     response.status(status).json({ code, message });
   }

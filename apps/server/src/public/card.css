@@ -84,6 +84,7 @@ dl .date {
 }
 
 @page {
+  size: portrait;
   margin: 14mm;
 }
 

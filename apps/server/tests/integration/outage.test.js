@@ -2,6 +2,7 @@ import { beforeEach, expect, it, vi } from 'vitest';
 import { getOutcome } from '../support/apiClient.js';
 import { startDatabaseProxy } from '../support/databaseProxy.js';
 import { createAttempt, createGroupWithMember } from '../support/fixtures.js';
+import { getPageText } from '../support/pages.js';
 import { useTestDatabase } from '../support/testServer.js';
 
 const { getDatabaseUrl, startServer } = useTestDatabase();
@@ -33,6 +34,15 @@ it('is live but not ready during an outage', async () => {
 
   expect(getOutcome(await agent.get('/health/live'))).toBe('200');
   expect(getOutcome(await agent.get('/health/ready'))).toBe('503 SERVICE_UNAVAILABLE');
+});
+
+it('asks the visitor of a certificate page to try again', async () => {
+  const { body: certificate } = await user.publishCertificate();
+  proxy.refuseConnections();
+
+  const request = server.anonymous.agent.get(`/c/${certificate.publicSlug}`).accept('html');
+
+  expect(getPageText(await request.expect(503))).toContain('try again');
 });
 
 it('accepts the same token and the queued attempt after the outage', async () => {
