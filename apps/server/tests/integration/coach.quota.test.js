@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS } from '../../src/lib/time.js';
 import { deleteExpiredRows } from '../../src/services/retention.service.js';
 import { createApiClient, getOutcome } from '../support/apiClient.js';
 import { PREMIUM_RECEIPT, suspendNextModelCall } from '../support/fixtures.js';
+import { waitForLockWaiters } from '../support/locks.js';
 import { useTestDatabase } from '../support/testServer.js';
 
 const { startServer } = useTestDatabase();
@@ -73,10 +74,17 @@ describe('lease', () => {
     const otherServer = await startServer({ coachModel: server.coachModel });
     const clients = [user, createApiClient(otherServer.url, user.token)];
     const modelCallStarted = suspendNextModelCall(server);
+    const { database } = await startServer();
     const outcomes = [];
 
-    const requests = Array.from({ length: 20 }, async (_, index) => {
-      outcomes.push(getOutcome(await clients[index % 2].askCoach()));
+    // The table lock makes several requests reach the lease check at the same time.
+    const requests = await database.runInTransaction(async (transaction) => {
+      await transaction.query('LOCK TABLE coach_replies');
+      const pendingRequests = Array.from({ length: 20 }, async (_, index) => {
+        outcomes.push(getOutcome(await clients[index % 2].askCoach()));
+      });
+      await waitForLockWaiters(database, 5);
+      return pendingRequests;
     });
     await vi.waitUntil(() => outcomes.length === 19, POLL_OPTIONS);
     const resumeModelCall = await modelCallStarted;

@@ -1,13 +1,12 @@
-import { beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 import { getOutcome } from '../support/apiClient.js';
 import { startDatabaseProxy } from '../support/databaseProxy.js';
 import { createAttempt, createGroupWithMember } from '../support/fixtures.js';
+import { waitForLockWaiters } from '../support/locks.js';
 import { getPageText } from '../support/pages.js';
 import { useTestDatabase } from '../support/testServer.js';
 
 const { getDatabaseUrl, startServer } = useTestDatabase();
-const LOCK_WAITER_SQL = `SELECT FROM pg_stat_activity
-  WHERE datname = current_database() AND wait_event_type = 'Lock'`;
 let proxy;
 let server;
 let user;
@@ -66,7 +65,7 @@ it('recovers from a connection lost inside a transaction', async () => {
   const { group } = await createGroupWithMember(server);
   const { database: directDatabase } = await startServer();
   async function disconnectLockWaiter() {
-    await vi.waitUntil(() => directDatabase.queryRow(LOCK_WAITER_SQL), 10_000);
+    await waitForLockWaiters(directDatabase, 1);
     proxy.refuseConnections();
   }
 
