@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'react-redux';
+import { getErrorMessage } from '../i18n/getErrorMessage';
 import {
   consentGiven,
   replyReported,
@@ -15,7 +17,12 @@ import { useIdentityRecovery } from './useIdentityRecovery';
 import { useOnlineAction } from './useOnlineAction';
 import { useReport } from './useReport';
 
-/** Returns the chat's actions. `sendDraft` calls `onAccepted` once the draft has become a message. */
+const PHOTO_ERROR_CODES = ['PHOTO_TOO_LARGE', 'PHOTO_NOT_JPEG'];
+
+/**
+ * Returns the chat's actions. `sendDraft` calls `onAccepted` once the draft has become a message,
+ * and `onPhotoRefused` with its text if the server refuses the photo.
+ */
 export function useCoachActions() {
   const { t } = useTranslation('coach');
   const navigation = useNavigation();
@@ -36,21 +43,26 @@ export function useCoachActions() {
     return isConfirmed;
   }
 
-  function openPaywallIfExhausted(errorCode) {
+  function presentOutcome({ answer, errorCode }) {
+    const announcement = errorCode ? getErrorMessage(t, errorCode) : answer;
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
     if (errorCode === 'COACH_QUOTA_EXCEEDED') navigation.navigate('Paywall');
   }
 
-  const [sendDraft] = useAsyncAction(async (draft, onAccepted) => {
+  const [sendDraft] = useAsyncAction(async (draft, { onAccepted, onPhotoRefused }) => {
     if (!(await requireAccess({ kind: 'coach' })) || !(await requireConsent())) return;
     if (selectIsCoachBusy(getState())) return;
     onAccepted();
-    openPaywallIfExhausted(await dispatch(sendQuestion(draft)));
+    const outcome = await dispatch(sendQuestion(draft));
+    presentOutcome(outcome);
+    if (PHOTO_ERROR_CODES.includes(outcome.errorCode)) onPhotoRefused(draft.text);
   });
 
   async function retryMessage(messageId) {
-    const errorCode = await dispatch(retryQuestion(messageId));
-    openPaywallIfExhausted(errorCode);
-    if (errorCode === 'IDENTITY_STORAGE_FAILED') recoverIdentity(() => retryMessage(messageId));
+    const outcome = await dispatch(retryQuestion(messageId));
+    presentOutcome(outcome);
+    if (outcome.errorCode === 'IDENTITY_STORAGE_FAILED')
+      recoverIdentity(() => retryMessage(messageId));
   }
 
   const [reportReply] = useOnlineAction(async (reply) => {

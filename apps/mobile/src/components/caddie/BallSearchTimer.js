@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../../context/ServicesContext';
 import AppText from '../../design-system/components/AppText';
@@ -22,15 +22,14 @@ export default function BallSearchTimer() {
   const dispatch = useDispatch();
   const { clock, haptics } = useServices();
   const startedAtMs = useSelector((state) => state.settings.ballSearchStartedAtMs);
-  const nowMs = useNow(startedAtMs === null ? MINUTE_MS : TICK_INTERVAL_MS);
+  const isRunning = getBallSearchTimer(startedAtMs, clock.now()).status === 'running';
+  const nowMs = useNow(isRunning ? TICK_INTERVAL_MS : MINUTE_MS);
   const { status, remainingMs } = getBallSearchTimer(startedAtMs, nowMs);
   const isIdle = status === 'idle';
 
   useEffect(() => {
-    if (status !== 'expired') return;
-    haptics.trigger('warning');
-    AccessibilityInfo.announceForAccessibility(t('timer.expired'));
-  }, [status, haptics, t]);
+    if (status === 'expired') haptics.trigger('warning');
+  }, [status, haptics]);
 
   return (
     <Card variant="hero">
@@ -52,7 +51,9 @@ export default function BallSearchTimer() {
           }
         />
       </Row>
-      {status === 'expired' && <Banner tone="error" icon="alarm" message={t('timer.expired')} />}
+      {status === 'expired' && (
+        <Banner isAnnounced tone="error" icon="alarm" message={t('timer.expired')} />
+      )}
     </Card>
   );
 }

@@ -12,7 +12,7 @@ import Picture from '../common/Picture';
 const EXAMPLES = ['cartPath', 'movedBall', 'bunker'];
 
 /** The empty chat: what the coach does, and example questions. */
-export default function CoachIntroduction({ onSelectExample }) {
+export default function CoachIntroduction({ showsExamples, onSelectExample }) {
   const { t } = useTranslation('coach');
   return (
     <ScreenBody>
@@ -24,17 +24,21 @@ export default function CoachIntroduction({ onSelectExample }) {
         <AppText color="textMuted">{t('emptyMessage')}</AppText>
       </Column>
       <Column gap="sm">
-        {EXAMPLES.map((example) => (
-          <Card key={example} onPress={() => onSelectExample(t(`examples.${example}`))}>
-            <Row>
-              <Icon name="chatbubble-outline" size={20} color="primary" />
-              <AppText style={layoutStyles.fill}>{t(`examples.${example}`)}</AppText>
-            </Row>
-          </Card>
-        ))}
+        {showsExamples &&
+          EXAMPLES.map((example) => (
+            <Card key={example} onPress={() => onSelectExample(t(`examples.${example}`))}>
+              <Row>
+                <Icon name="chatbubble-outline" size={20} color="primary" />
+                <AppText style={layoutStyles.fill}>{t(`examples.${example}`)}</AppText>
+              </Row>
+            </Card>
+          ))}
       </Column>
     </ScreenBody>
   );
 }
 
-CoachIntroduction.propTypes = { onSelectExample: PropTypes.func.isRequired };
+CoachIntroduction.propTypes = {
+  showsExamples: PropTypes.bool.isRequired,
+  onSelectExample: PropTypes.func.isRequired,
+};

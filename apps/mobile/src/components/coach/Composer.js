@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../../context/ServicesContext';
-import AppText from '../../design-system/components/AppText';
 import Button from '../../design-system/components/Button';
+import FieldError from '../../design-system/components/FieldError';
 import IconButton from '../../design-system/components/IconButton';
 import InputBox from '../../design-system/components/InputBox';
 import Row from '../../design-system/components/Row';
@@ -23,7 +23,7 @@ import { selectIsOnline } from '../../store/deviceSlice';
  * The draft question and photo. The input is uncontrolled: `text` mirrors it, and a new `prefill.key`
  * remounts it with `prefill.text`.
  */
-export default function Composer({ text, prefill, onChangeText }) {
+export default function Composer({ text, prefill, onChangeText, onPrefill }) {
   const { t } = useTranslation('coach');
   const dispatch = useDispatch();
   const { photos } = useServices();
@@ -66,11 +66,7 @@ export default function Composer({ text, prefill, onChangeText }) {
           />
         </Row>
       )}
-      {isTooLong && (
-        <AppText variant="caption" color="error" role="alert">
-          {t('tooLong', { length, max: COACH_TEXT_MAX_LENGTH })}
-        </AppText>
-      )}
+      {isTooLong && <FieldError message={t('tooLong', { length, max: COACH_TEXT_MAX_LENGTH })} />}
       <Row gap="sm" align="flex-end">
         <IconButton
           icon="camera"
@@ -98,7 +94,12 @@ export default function Composer({ text, prefill, onChangeText }) {
           background="primary"
           label={t('send')}
           isDisabled={!canSend}
-          onPress={() => sendDraft({ text: text.trim(), photoFileName }, clearDraft)}
+          onPress={() =>
+            sendDraft(
+              { text: text.trim(), photoFileName },
+              { onAccepted: clearDraft, onPhotoRefused: onPrefill },
+            )
+          }
         />
       </Row>
     </ScreenFooter>
@@ -110,6 +111,7 @@ Composer.propTypes = {
   prefill: PropTypes.shape({ key: PropTypes.number.isRequired, text: PropTypes.string.isRequired })
     .isRequired,
   onChangeText: PropTypes.func.isRequired,
+  onPrefill: PropTypes.func.isRequired,
 };
 
 const styles = StyleSheet.create({

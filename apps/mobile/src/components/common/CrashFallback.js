@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigationState } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../design-system/components/EmptyState';
@@ -10,10 +10,10 @@ import Illustration from '../illustrations/Illustration';
 /** Replaces a screen that threw while rendering. */
 export default function CrashFallback({ resetErrorBoundary }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const canGoBack = useNavigationState(({ index }) => index > 0);
   return (
     <Screen>
-      <ScreenHeader exit={navigation.canGoBack() ? 'back' : 'none'} />
+      <ScreenHeader exit={canGoBack ? 'back' : 'none'} />
       <ScreenBody>
         <EmptyState
           picture={<Illustration id="unplayable-bush" />}

@@ -8,7 +8,9 @@ import { selectIsOnline } from '../../store/deviceSlice';
 export default function OfflineBanner({ message }) {
   const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
-  return isOnline ? null : <Banner icon="cloud-offline" message={message ?? t('offline.banner')} />;
+  return isOnline ? null : (
+    <Banner isAnnounced icon="cloud-offline" message={message ?? t('offline.banner')} />
+  );
 }
 
 OfflineBanner.propTypes = { message: PropTypes.string };

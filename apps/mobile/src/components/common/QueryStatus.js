@@ -45,7 +45,7 @@ export default function QueryStatus({ query, isCompact = false }) {
       action={action}
     />
   ) : (
-    <Banner tone="error" icon="alert-circle" message={message} action={action} />
+    <Banner isAnnounced tone="error" icon="alert-circle" message={message} action={action} />
   );
 }
 

@@ -24,6 +24,7 @@ export default function StorageBanner() {
   const status = statusByKey[key];
   return (
     <Banner
+      isAnnounced
       tone="error"
       icon="alert-circle"
       message={t(`storage.${status}`, { dataName: t(`storage.dataNames.${key}`) })}

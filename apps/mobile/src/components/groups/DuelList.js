@@ -34,9 +34,8 @@ export default function DuelList({ week }) {
     <>
       <SectionTitle title={t('duels.title')} />
       <QueryStatus query={query} isCompact />
-      {currentDuels.length > 0 ? (
-        renderDuels(currentDuels)
-      ) : (
+      {currentDuels.length > 0 && renderDuels(currentDuels)}
+      {currentDuels.length === 0 && !query.isLoading && (
         <AppText color="textMuted">{t('duels.introduction')}</AppText>
       )}
       <Button

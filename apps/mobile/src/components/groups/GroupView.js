@@ -1,14 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import Button from '../../design-system/components/Button';
 import GroupedList from '../../design-system/components/GroupedList';
 import Icon from '../../design-system/components/Icon';
 import IconButton from '../../design-system/components/IconButton';
 import ListRow from '../../design-system/components/ListRow';
-import ScreenFooter from '../../design-system/components/ScreenFooter';
 import ScreenHeader from '../../design-system/components/ScreenHeader';
 import SegmentedControl from '../../design-system/components/SegmentedControl';
 import { useGroupActions } from '../../hooks/useGroupActions';
@@ -17,6 +14,7 @@ import { selectUserId } from '../../store/identitySlice';
 import Avatar from '../common/Avatar';
 import OfflineBanner from '../common/OfflineBanner';
 import { groupPropType } from '../propTypes';
+import GroupFooter from './GroupFooter';
 import JoinCodeCard from './JoinCodeCard';
 import Leaderboard from './Leaderboard';
 
@@ -25,7 +23,6 @@ const SECTIONS = ['leaderboard', 'members'];
 /** A loaded group: its code, leaderboard, members and actions. */
 export default function GroupView({ group, status, refreshControl }) {
   const { t } = useTranslation('groups');
-  const navigation = useNavigation();
   const userId = useSelector(selectUserId);
   const isOnline = useSelector(selectIsOnline);
   const { openGroupMenu, openMemberMenu } = useGroupActions(group);
@@ -91,13 +88,7 @@ export default function GroupView({ group, status, refreshControl }) {
           hasFooter
         />
       )}
-      <ScreenFooter>
-        <Button
-          label={t('duels.challenge')}
-          isDisabled={!isOnline}
-          onPress={() => navigation.navigate('OpponentPicker')}
-        />
-      </ScreenFooter>
+      <GroupFooter />
     </>
   );
 }

@@ -5,6 +5,7 @@ import Card from '../../design-system/components/Card';
 import ListRow from '../../design-system/components/ListRow';
 import Tag from '../../design-system/components/Tag';
 import { describeDuel } from '../../domain/duels';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { useListDuelsQuery } from '../../store/api/duelsApi';
 import { selectUserId } from '../../store/identitySlice';
 
@@ -14,6 +15,7 @@ export default function IncomingChallenges() {
   const navigation = useNavigation();
   const userId = useSelector(selectUserId);
   const duels = useListDuelsQuery().data?.duels ?? [];
+  useRefreshOnFocus();
   return duels
     .filter((duel) => describeDuel(duel, userId).status === 'incoming')
     .map((duel) => (

@@ -2,11 +2,12 @@ import PropTypes from 'prop-types';
 import { memo } from 'react';
 import AppText from '../../design-system/components/AppText';
 import Card from '../../design-system/components/Card';
-import Icon from '../../design-system/components/Icon';
 import RichText from '../../design-system/components/RichText';
 import ScreenBody from '../../design-system/components/ScreenBody';
 import Picture from '../common/Picture';
 import RuleChips from '../common/RuleChips';
+
+const RECAP_IMAGE = 'flagstick';
 
 /** One page of a lesson. A page that is not current is hidden from screen readers. */
 function LessonPage({ page, width, isCurrent }) {
@@ -20,15 +21,8 @@ function LessonPage({ page, width, isCurrent }) {
   );
   return (
     <ScreenBody hasFooter aria-hidden={!isCurrent} style={{ width }}>
-      {page.image && <Picture id={page.image} aspectRatio={1.88} isRounded />}
-      {page.id === 'recap' ? (
-        <Card>
-          <Icon name="checkmark-circle" size={48} color="primary" />
-          {text}
-        </Card>
-      ) : (
-        text
-      )}
+      <Picture id={page.image ?? RECAP_IMAGE} aspectRatio={1.88} isRounded />
+      {page.id === 'recap' ? <Card variant="highlighted">{text}</Card> : text}
       {page.ruleRef && <RuleChips ruleRefs={[page.ruleRef]} />}
     </ScreenBody>
   );

@@ -38,7 +38,7 @@ export default function PaywallOffer() {
       <PlanPicker
         onPurchase={purchase}
         isPurchasing={isPurchasing}
-        notice={tone && <Banner tone={tone} message={t(`outcomes.${outcome}`)} />}
+        notice={tone && <Banner isAnnounced tone={tone} message={t(`outcomes.${outcome}`)} />}
       />
       <Row gap="xs" justify="center" wraps>
         <Button

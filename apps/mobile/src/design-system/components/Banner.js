@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { TONES } from '../colors';
 import { actionPropType, tonePropType } from '../propTypes';
 import { radii, spacing, touchTarget } from '../tokens';
@@ -16,14 +17,13 @@ export default function Banner({
   icon = 'information-circle',
   tone = 'warning',
   action,
+  isAnnounced = false,
 }) {
   const { colors, outline } = useTheme();
   const { foreground, background } = TONES[tone];
+  useAnnouncement(isAnnounced && message);
   return (
-    <Row
-      aria-live="polite"
-      style={[styles.banner, outline, { backgroundColor: colors[background] }]}
-    >
+    <Row style={[styles.banner, outline, { backgroundColor: colors[background] }]}>
       <Icon name={icon} color={foreground} />
       <View style={styles.message}>
         {title ? (
@@ -50,6 +50,8 @@ Banner.propTypes = {
   icon: PropTypes.string,
   tone: tonePropType,
   action: actionPropType,
+  /** For a notice that appears in response to an event, so that screen readers speak it. */
+  isAnnounced: PropTypes.bool,
 };
 
 const styles = StyleSheet.create({

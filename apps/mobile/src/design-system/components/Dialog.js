@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
@@ -16,16 +16,20 @@ export default function Dialog({ isVisible, title, message, onDismiss, onHidden,
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const durationMs = useReducedMotion() ? INSTANT_DURATION_MS : ANIMATION_DURATION_MS;
+  // On iOS `onModalHide` precedes the native dismissal, which only `onDismiss` reports.
+  const hiddenCallbackProps =
+    Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
   return (
     <Modal
       isVisible={isVisible}
       onBackdropPress={onDismiss}
       onBackButtonPress={onDismiss}
-      onModalHide={onHidden}
+      {...hiddenCallbackProps}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
+      useNativeDriverForBackdrop
       backdropOpacity={0.55}
       deviceHeight={frame.height}
       statusBarTranslucent

@@ -1,8 +1,9 @@
 import PropTypes from 'prop-types';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { ANIMATION_DURATION_MS } from '../tokens';
 import Button from './Button';
 import TextField from './TextField';
 
@@ -19,12 +20,19 @@ export default function PromptForm({
   ...fieldProps
 }) {
   const { t } = useTranslation();
+  const inputRef = useRef(null);
   const textRef = useRef(defaultValue);
   const [error, setError] = useState(null);
   const [submit, isSubmitting] = useAsyncAction(
     async () => onClose(await onSubmit(textRef.current)),
     setError,
   );
+
+  // Android shows no keyboard for `autoFocus`, which runs before the dialog's window has focus.
+  useEffect(() => {
+    const timeoutId = setTimeout(() => inputRef.current.focus(), ANIMATION_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   const changeText = (text) => {
     textRef.current = text;
@@ -34,7 +42,7 @@ export default function PromptForm({
   return (
     <>
       <TextField
-        autoFocus
+        ref={inputRef}
         autoCorrect={false}
         enterKeyHint="done"
         defaultValue={defaultValue}

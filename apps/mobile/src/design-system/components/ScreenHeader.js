@@ -32,7 +32,9 @@ export default function ScreenHeader({ title, exit = 'back', trailing, children 
           children
         )}
       </View>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {trailing && (
+        <View style={[styles.trailing, { maxWidth: hasExit ? '50%' : '64%' }]}>{trailing}</View>
+      )}
     </Row>
   );
 }
@@ -51,5 +53,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   withExit: { paddingLeft: spacing.xs },
-  trailing: { maxWidth: '55%', marginLeft: spacing.sm },
+  trailing: { marginLeft: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
 import AppText from './AppText';
 import Column from './Column';
+import FieldError from './FieldError';
 import InputBox from './InputBox';
 
 /** A labelled form field with its error message below it. */
@@ -11,11 +12,7 @@ export default function TextField({ label, errorMessage, ...inputProps }) {
         {label}
       </AppText>
       <InputBox aria-label={label} hasError={Boolean(errorMessage)} {...inputProps} />
-      {errorMessage ? (
-        <AppText variant="caption" color="error" role="alert">
-          {errorMessage}
-        </AppText>
-      ) : null}
+      {errorMessage ? <FieldError message={errorMessage} /> : null}
     </Column>
   );
 }

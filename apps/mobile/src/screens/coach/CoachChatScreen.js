@@ -26,9 +26,9 @@ export default function CoachChatScreen() {
   const [prefill, setPrefill] = useState({ key: 0, text: '' });
   const searchQuery = useDeferredValue(isOnline ? '' : text.trim());
 
-  function prefillComposer(example) {
-    setText(example);
-    setPrefill({ key: prefill.key + 1, text: example });
+  function prefillComposer(nextText) {
+    setText(nextText);
+    setPrefill(({ key }) => ({ key: key + 1, text: nextText }));
   }
 
   function renderBody() {
@@ -43,7 +43,10 @@ export default function CoachChatScreen() {
     return messages.length > 0 ? (
       <MessageList messages={messages} />
     ) : (
-      <CoachIntroduction onSelectExample={prefillComposer} />
+      <CoachIntroduction
+        showsExamples={text === '' || text === prefill.text}
+        onSelectExample={prefillComposer}
+      />
     );
   }
 
@@ -56,7 +59,12 @@ export default function CoachChatScreen() {
           <OfflineBanner message={t('offline')} />
         </Column>
         {renderBody()}
-        <Composer text={text} prefill={prefill} onChangeText={setText} />
+        <Composer
+          text={text}
+          prefill={prefill}
+          onChangeText={setText}
+          onPrefill={prefillComposer}
+        />
       </StorageGate>
     </Screen>
   );

@@ -40,7 +40,7 @@ const changeHistory = (action) => (dispatch, getState) => {
   return dispatch(removeUnusedPhotos(fileNames));
 };
 
-/** Requests the reply to the pending `question`. Resolves to the error code, or null on success. */
+/** Requests the reply to the pending `question`. Resolves to `{ answer }` or `{ errorCode }`. */
 const deliverQuestion =
   (question, { isCharged }) =>
   async (dispatch, getState, { clock, random }) => {
@@ -58,19 +58,19 @@ const deliverQuestion =
       };
       dispatch(changeHistory(replyReceived(reply)));
       if (isCharged && !selectIsPremium(getState(), nowMs)) dispatch(quotaConsumed(nowMs));
-      return null;
+      return { answer };
     } catch ({ code: errorCode = 'INTERNAL_ERROR' }) {
       if (errorCode === 'COACH_QUOTA_EXCEEDED') dispatch(quotaConsumed(clock.now()));
       dispatch(questionFailed({ messageId: question.id, errorCode }));
-      return errorCode;
+      return { errorCode };
     }
   };
 
-/** Adds a question to the chat and sends it, unless one is pending. Resolves to any error code. */
+/** Adds a question to the chat and sends it, unless one is pending. Resolves to its outcome. */
 export const sendQuestion =
   ({ text, photoFileName }) =>
   async (dispatch, getState, { clock, random }) => {
-    if (selectIsCoachBusy(getState())) return null;
+    if (selectIsCoachBusy(getState())) return {};
     const question = {
       id: random.createUuid(),
       role: 'user',
@@ -84,11 +84,11 @@ export const sendQuestion =
     return dispatch(deliverQuestion(question, { isCharged: true }));
   };
 
-/** Sends a failed question again under the same id, whatever the quota. Resolves to any error code. */
+/** Sends a failed question again under the same id, whatever the quota. Resolves to its outcome. */
 export const retryQuestion =
   (messageId) =>
   async (dispatch, getState, { clock }) => {
-    if (selectIsCoachBusy(getState())) return null;
+    if (selectIsCoachBusy(getState())) return {};
     const question = selectMessage(getState(), messageId);
     const wasChargedOnEarlierDay =
       LOST_REPLY_ERROR_CODES.includes(question.errorCode) &&
