@@ -18,8 +18,10 @@ module.exports = {
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
   // The linked content package resolves Babel's helpers from this directory.
   modulePaths: ['<rootDir>/node_modules'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
   testTimeout: 60_000,
 };

@@ -38,6 +38,7 @@ export const SEED_STATES = {
     playRun({ kind: 'quick' }, 4),
     playRun({ kind: 'quick' }, 2),
   ],
+  simulationStarted: [startRun(getExamActivity('simulation-standard'))],
   courseComplete: [
     completeLessons(LESSON_FACTS.length),
     ...EXAMS.map(({ id }) => playRun(getExamActivity(id), 1)),

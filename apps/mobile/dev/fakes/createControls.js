@@ -40,3 +40,9 @@ export function createControls(initialValues = {}) {
     },
   };
 }
+
+/** Returns the request headers that pass `controls` on to the dev server. */
+export function getDevHeaders(controls) {
+  const { coachOutcome, clockOffsetMs } = controls.get();
+  return { 'X-Dev-Coach-Outcome': coachOutcome, 'X-Dev-Clock-Offset-Ms': String(clockOffsetMs) };
+}

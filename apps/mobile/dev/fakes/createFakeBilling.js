@@ -36,12 +36,18 @@ export function createFakeBilling({ clock, storage, controls }) {
     return JSON.parse(await storage.getItem(getAccountKey()));
   }
 
+  /** Saves `subscription` as known on this phone. */
+  function writeSubscription(subscription) {
+    const deviceNames = [...subscription.deviceNames, controls.get().deviceName];
+    return storage.setItem(getAccountKey(), JSON.stringify({ ...subscription, deviceNames }));
+  }
+
   async function getEntitlement() {
     const subscription = await readSubscription();
-    const { billingOutcome, renewsSubscription } = controls.get();
+    const { billingOutcome, deviceName, renewsSubscription } = controls.get();
+    if (!subscription?.deviceNames.includes(deviceName)) return NO_ENTITLEMENT;
     // A pending purchase is approved when `billingOutcome` changes.
-    if (!subscription || (subscription.isPending && billingOutcome === 'pending'))
-      return NO_ENTITLEMENT;
+    if (subscription.isPending && billingOutcome === 'pending') return NO_ENTITLEMENT;
 
     const { planId, inTrial, expiresAtMs } = renewsSubscription
       ? renewSubscription(subscription, clock.now())
@@ -70,18 +76,27 @@ export function createFakeBilling({ clock, storage, controls }) {
       throw new Error(`the purchase of planId=${planId} failed`);
     if (status !== 'cancelled') {
       const expiresAtMs = clock.now() + (inTrial ? TRIAL_DURATION_MS : plan.durationMs);
-      await storage.setItem(
-        getAccountKey(),
-        JSON.stringify({ planId, inTrial, expiresAtMs, isPending: status === 'pending' }),
-      );
+      await writeSubscription({
+        planId,
+        inTrial,
+        expiresAtMs,
+        isPending: status === 'pending',
+        deviceNames: [],
+      });
     }
     return { status, entitlement: await getEntitlement() };
+  }
+
+  async function restore() {
+    const subscription = await readSubscription();
+    if (subscription) await writeSubscription(subscription);
+    return getEntitlement();
   }
 
   return {
     getPlans,
     purchase,
-    restore: getEntitlement,
+    restore,
     getEntitlement,
     managementUrl: 'https://store.example/subscriptions',
   };

@@ -1,5 +1,6 @@
 import { createHttpApi } from '../../src/services/api/createHttpApi';
 import { links } from '../../src/services/links';
+import { getDevHeaders } from '../fakes/createControls';
 import { createFakeDeviceServices } from '../fakes/createFakeDeviceServices';
 import { createBrowserPhotos } from './createBrowserPhotos';
 import { SHARED_CONTENT_KEY } from './savedControls';
@@ -15,10 +16,6 @@ function createBrowserStorage(prefix) {
 
 /** Creates the preview's services: fakes for the native ones, and the real HTTP client. */
 export function createPreviewServices(controls) {
-  const getExtraHeaders = () => ({
-    'X-Dev-Coach-Outcome': controls.get().coachOutcome,
-    'X-Dev-Clock-Offset-Ms': String(controls.get().clockOffsetMs),
-  });
   return {
     ...createFakeDeviceServices({
       controls,
@@ -26,7 +23,7 @@ export function createPreviewServices(controls) {
       storeStorage: createBrowserStorage('store'),
     }),
     serverUrl,
-    api: createHttpApi({ serverUrl, getExtraHeaders }),
+    api: createHttpApi({ serverUrl, getExtraHeaders: () => getDevHeaders(controls) }),
     links,
     photos: createBrowserPhotos(controls),
     share: {
