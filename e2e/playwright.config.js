@@ -39,6 +39,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'acceptance' },
+    { name: 'bench', testDir: 'bench' },
     { name: 'light', testDir: 'screenshots', use: { deviceScaleFactor: 2 } },
     createVariant('dark', { appearance: 'dark' }),
     createVariant('sunlight', { appearance: 'highContrast' }),

@@ -10,10 +10,7 @@ async function formGroup(ownerApp, memberApp) {
   const code = await ownerApp.page.getByText(/^[A-Z2-9]{6}$/).textContent();
 
   await memberApp.launch({ tab: 'Learn', screen: 'Groups' });
-  await memberApp.pressButton('groups:join.title');
-  await memberApp.submitField('profile:displayName.label', 'Player B');
-  await memberApp.submitField('groups:joinCode', code.toLowerCase());
-  await expect(memberApp.page.getByRole('heading', { name: GROUP_NAME })).toBeVisible();
+  await memberApp.joinGroup({ displayName: 'Player B', code: code.toLowerCase() });
 }
 
 async function playWeeklyQuiz(app, score) {

@@ -24,6 +24,7 @@ for (const coachOutcome of ['delay', 'error', 'refusal']) {
 test('offline', async ({ app, page, capture }) => {
   await app.launch({ tab: 'Coach', controls: { isOnline: false } });
   await page.getByRole('textbox').fill(app.translate('coach:examples.movedBall'));
+  await app.getText('coach:offlineResults').waitFor();
   await capture('coach-offline');
 });
 
@@ -44,6 +45,7 @@ test('photo', async ({ app, page, capture }) => {
   const fileChooser = page.waitForEvent('filechooser');
   await app.pressButton('coach:photo.library');
   await (await fileChooser).setFiles({ name: 'course.png', mimeType: 'image/png', buffer });
+  await app.getButton('coach:photo.remove').waitFor();
   await capture('coach-photo-draft');
   await app.askCoach(app.translate('coach:examples.cartPath'));
   await app.getText('coach:disclaimer').waitFor();

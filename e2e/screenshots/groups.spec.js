@@ -20,10 +20,7 @@ async function joinSampleGroup(app, groupName = 'Saturday Flight') {
     await players[index].joinGroup(group.code);
     if (score !== null) await players[index].submitScore(score);
   }
-  await app.pressButton('groups:join.title');
-  await app.submitField('profile:displayName.label', OWN_NAME);
-  await app.submitField('groups:joinCode', group.code);
-  await app.page.getByText('Player A').waitFor();
+  await app.joinGroup({ displayName: OWN_NAME, code: group.code });
   return { group, players };
 }
 

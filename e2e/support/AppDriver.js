@@ -83,6 +83,14 @@ export class AppDriver {
     await field.press('Enter');
   }
 
+  /** Joins a group from the Groups screen, as a user who has no display name yet. */
+  async joinGroup({ displayName, code }) {
+    await this.pressButton('groups:join.title');
+    await this.submitField('profile:displayName.label', displayName);
+    await this.submitField('groups:joinCode', code);
+    await this.page.getByRole('listitem').first().waitFor();
+  }
+
   async askCoach(text) {
     await this.page.getByRole('textbox').fill(text);
     await this.page
