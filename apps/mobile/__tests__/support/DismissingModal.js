@@ -1,3 +1,4 @@
+import PropTypes from 'prop-types';
 import { useEffect } from 'react';
 
 /** Stands in for React Native's Modal, and calls `onDismiss` after hiding as iOS does. */
@@ -7,3 +8,9 @@ export default function DismissingModal({ visible, onDismiss, children }) {
   }, [visible, onDismiss]);
   return visible ? children : null;
 }
+
+DismissingModal.propTypes = {
+  visible: PropTypes.bool.isRequired,
+  onDismiss: PropTypes.func.isRequired,
+  children: PropTypes.node,
+};

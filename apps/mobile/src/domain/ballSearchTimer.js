@@ -1,7 +1,7 @@
 import { MINUTE_MS } from './time';
 
 /** Rule 18.2a. */
-export const BALL_SEARCH_DURATION_MS = 3 * MINUTE_MS;
+const BALL_SEARCH_DURATION_MS = 3 * MINUTE_MS;
 
 /** After this long the timer belongs to an earlier search, and shows as not started. */
 const STALE_AFTER_MS = 10 * MINUTE_MS;

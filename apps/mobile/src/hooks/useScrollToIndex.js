@@ -1,6 +1,6 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
-const ITEMS_AFTER_TARGET = 3;
+const ITEMS_AFTER_TARGET = 2;
 
 /**
  * Returns FlatList props that open the list at `targetIndex`, or at its top for -1. The items have
@@ -8,23 +8,28 @@ const ITEMS_AFTER_TARGET = 3;
  */
 export function useScrollToIndex(targetIndex) {
   const listRef = useRef(null);
-  const isPendingRef = useRef(targetIndex >= 0);
+  const hasFailedRef = useRef(false);
+  const [isScrollPending, setIsScrollPending] = useState(targetIndex >= 0);
 
-  function scrollIfPending() {
-    if (!isPendingRef.current) return;
-    isPendingRef.current = false;
+  function scrollToTarget() {
+    hasFailedRef.current = false;
+    // This calls `onScrollToIndexFailed` synchronously while the target is unmeasured.
     listRef.current?.scrollToIndex({ index: targetIndex, animated: false });
-  }
-
-  function retryNextFrame() {
-    isPendingRef.current = true;
-    requestAnimationFrame(scrollIfPending);
+    if (hasFailedRef.current) requestAnimationFrame(scrollToTarget);
+    else setIsScrollPending(false);
   }
 
   return {
-    ref: listRef,
-    initialNumToRender: targetIndex + 1 + ITEMS_AFTER_TARGET,
-    onContentSizeChange: () => requestAnimationFrame(scrollIfPending),
-    onScrollToIndexFailed: retryNextFrame,
+    isScrollPending,
+    listProps: {
+      ref: listRef,
+      initialNumToRender: targetIndex + 1 + ITEMS_AFTER_TARGET,
+      onContentSizeChange: isScrollPending
+        ? () => requestAnimationFrame(scrollToTarget)
+        : undefined,
+      onScrollToIndexFailed: () => {
+        hasFailedRef.current = true;
+      },
+    },
   };
 }

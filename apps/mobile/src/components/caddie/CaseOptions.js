@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import Deferred from '../../design-system/components/Deferred';
 import SectionTitle from '../../design-system/components/SectionTitle';
 import { groupOptions } from '../../domain/caddieOptions';
 import { selectPlayFormat } from '../../store/settingsSlice';
 import { casePropType } from '../propTypes';
 import OptionCard from './OptionCard';
 
-function renderCards(options, firstNumber = 1) {
+function renderCards(options, firstNumber) {
   return options.map((option, index) => (
     <OptionCard key={option.id} option={option} number={firstNumber + index} />
   ));
@@ -21,13 +22,18 @@ export default function CaseOptions({ situationCase }) {
   );
   return (
     <>
-      {renderCards(choices)}
-      {breaches.length > 0 && (
-        <SectionTitle title={t(choices.length > 0 ? 'ifBreached' : 'consequences')} />
-      )}
-      {renderCards(breaches)}
-      {localRuleOptions.length > 0 && <SectionTitle title={t('localRules')} />}
-      {renderCards(localRuleOptions, choices.length + 1)}
+      {renderCards(choices.slice(0, 1), 1)}
+      <Deferred>
+        {renderCards(choices.slice(1), 2)}
+        {breaches.length > 0 && (
+          <SectionTitle title={t(choices.length > 0 ? 'ifBreached' : 'consequences')} />
+        )}
+        {breaches.map((option) => (
+          <OptionCard key={option.id} option={option} />
+        ))}
+        {localRuleOptions.length > 0 && <SectionTitle title={t('localRules')} />}
+        {renderCards(localRuleOptions, choices.length + 1)}
+      </Deferred>
     </>
   );
 }

@@ -17,6 +17,8 @@ function SearchResults({ query, types, header }) {
     <GroupedList
       items={results}
       scrollResetKey={query}
+      // Every mounted row renders again on each keystroke.
+      windowSize={2}
       getKey={({ type, id }) => `${type}:${id}`}
       renderRow={(result) => <SearchResultRow result={result} query={query} />}
       header={header}

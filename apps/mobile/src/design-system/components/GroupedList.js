@@ -24,7 +24,7 @@ export default function GroupedList({
 }) {
   const listRef = useRef(null);
   useEffect(() => {
-    listRef.current.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+    if (scrollResetKey) listRef.current.getScrollResponder()?.scrollTo({ y: 0, animated: false });
   }, [scrollResetKey]);
 
   return (
@@ -34,7 +34,8 @@ export default function GroupedList({
       sections={sections}
       keyExtractor={getKey}
       stickySectionHeadersEnabled={false}
-      windowSize={7}
+      initialNumToRender={8}
+      windowSize={5}
       ListHeaderComponent={
         header && <Column style={items.length > 0 ? styles.header : undefined}>{header}</Column>
       }

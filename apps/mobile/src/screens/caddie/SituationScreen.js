@@ -4,6 +4,7 @@ import BallSearchTimer from '../../components/caddie/BallSearchTimer';
 import CaseOptions from '../../components/caddie/CaseOptions';
 import CaseSelector from '../../components/caddie/CaseSelector';
 import PlayFormatChip from '../../components/caddie/PlayFormatChip';
+import Deferred from '../../design-system/components/Deferred';
 import ListGroup from '../../design-system/components/ListGroup';
 import ListRow from '../../design-system/components/ListRow';
 import RichText from '../../design-system/components/RichText';
@@ -30,18 +31,20 @@ export default function SituationScreen() {
         {activeCase.hasSearchTimer && <BallSearchTimer />}
         <RichText text={activeCase.condition} />
         <CaseOptions situationCase={activeCase} />
-        <SectionTitle title={t('otherCases')} />
-        <ListGroup>
-          {cases
-            .filter((otherCase) => otherCase !== activeCase)
-            .map((otherCase) => (
-              <ListRow
-                key={otherCase.id}
-                title={otherCase.title}
-                onPress={() => selectCase(otherCase.id)}
-              />
-            ))}
-        </ListGroup>
+        <Deferred>
+          <SectionTitle title={t('otherCases')} />
+          <ListGroup>
+            {cases
+              .filter((otherCase) => otherCase !== activeCase)
+              .map((otherCase) => (
+                <ListRow
+                  key={otherCase.id}
+                  title={otherCase.title}
+                  onPress={() => selectCase(otherCase.id)}
+                />
+              ))}
+          </ListGroup>
+        </Deferred>
       </ScreenBody>
     </Screen>
   );

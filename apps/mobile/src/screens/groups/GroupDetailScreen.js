@@ -1,4 +1,5 @@
 import { useRoute } from '@react-navigation/native';
+import { getIsoWeek } from '@redstake/content';
 import { useTranslation } from 'react-i18next';
 import OfflineBanner from '../../components/common/OfflineBanner';
 import QueryStatus from '../../components/common/QueryStatus';
@@ -9,15 +10,19 @@ import Screen from '../../design-system/components/Screen';
 import ScreenBody from '../../design-system/components/ScreenBody';
 import ScreenHeader from '../../design-system/components/ScreenHeader';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useNow } from '../../hooks/useNow';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { useGetGroupQuery } from '../../store/api/groupsApi';
+import { useGetGroupQuery, useGetLeaderboardQuery } from '../../store/api/groupsApi';
 
 /** Loads the group `groupId`. */
 export default function GroupDetailScreen() {
   const { t } = useTranslation('groups');
   const goBack = useGoBack();
   const refreshControl = useRefreshControl();
-  const query = useGetGroupQuery({ groupId: useRoute().params.groupId });
+  const { groupId } = useRoute().params;
+  const query = useGetGroupQuery({ groupId });
+  // Subscribing here loads the leaderboard alongside the group instead of after it.
+  useGetLeaderboardQuery({ groupId, week: getIsoWeek(useNow()) });
   const isGone = query.error?.code === 'GROUP_NOT_FOUND';
   const status = <QueryStatus query={query} />;
 
