@@ -2,8 +2,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { loadContent } from '@redstake/content';
 import { createJiti } from 'jiti';
-import { loadContent } from '../packages/content/src/index.js';
 
 // The app's modules have extensionless imports, which Node does not resolve.
 const jiti = createJiti(import.meta.url);

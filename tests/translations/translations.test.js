@@ -1,6 +1,5 @@
 import { beforeAll, describe, expect, it } from 'vitest';
-// eslint-disable-next-line import/no-relative-packages -- The root does not link this package.
-import { LANGUAGES, QUESTION_FACTS } from '../../packages/content/src/index.js';
+import { LANGUAGES, QUESTION_FACTS } from '@redstake/content';
 import { checkUntranslated } from './checkUntranslated.js';
 import { findDuplicateChoices, findDuplicateWords, getLongestChoiceBias } from './contentChecks.js';
 import {
