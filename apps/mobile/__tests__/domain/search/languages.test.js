@@ -5,6 +5,10 @@ function getFirstTitle(content, query) {
   return searchContent(content, query)[0]?.title;
 }
 
+function searchTitles(content, query) {
+  return searchContent(content, query).map(({ title }) => title);
+}
+
 describe('search in German', () => {
   const content = buildContentFixture(
     [
@@ -28,6 +32,56 @@ describe('search in German', () => {
     ['a compound with an unknown part', 'Schotterstraße', 'Ball auf der Straße'],
   ])('handles %s', (_, query, expectedTitle) => {
     expect(getFirstTitle(content, query)).toBe(expectedTitle);
+  });
+});
+
+describe('short stems in a language with compounds', () => {
+  const content = buildContentFixture(
+    [
+      ['Rechen'],
+      ['Ast'],
+      ['Grün'],
+      ['Spiel abbrechen'],
+      ['Du hast einen Grund'],
+      ['Bunkerrechen'],
+      ['Grünrand'],
+      ['Rand vom Bunker'],
+    ],
+    { hasCompounds: true, suffixes: ['e', 'en', 's'] },
+  );
+
+  it.each([
+    ['Rechen', ['Rechen', 'Bunkerrechen']],
+    ['Ast', ['Ast']],
+    ['Grün ', ['Grün', 'Grünrand']],
+  ])('matches "%s" inside a word only if the rest is a word', (query, expectedTitles) => {
+    expect(searchTitles(content, query)).toEqual(expectedTitles);
+  });
+});
+
+describe('search in Dutch', () => {
+  const content = buildContentFixture(
+    [['Teemarker'], ['Markeren met een tee'], ['Missen'], ['Vlag'], ['Hark'], ['Bunker']],
+    { hasCompounds: true, suffixes: ['en', 's'], synonyms: ['teemarker, afslagmerk'] },
+  );
+
+  it('does not join an inflected phrase into a synonym', () => {
+    expect(getFirstTitle(content, 'tee markeren')).toBe('Markeren met een tee');
+  });
+
+  it('finds a synonym that is typed with an extra space', () => {
+    expect(getFirstTitle(content, 'tee marker')).toBe('Teemarker');
+  });
+
+  it('does not correct the first letter of a short stem', () => {
+    expect(searchTitles(content, 'vissen')).toEqual([]);
+  });
+
+  it.each([
+    ['corrected', 'vlug bunker', ['Bunker', 'Vlag']],
+    ['completed', 'bunker har', ['Bunker', 'Hark']],
+  ])('ranks a %s word below an exact word', (_, query, expectedTitles) => {
+    expect(searchTitles(content, query)).toEqual(expectedTitles);
   });
 });
 
@@ -75,6 +129,27 @@ describe('search in Japanese', () => {
   });
 });
 
+describe('readings of Japanese glossary terms', () => {
+  const longHeadword = '最大限の救済を受けることができるポイント';
+  const longReading = 'さいだいげんのきゅうさいをうけることができるぽいんと';
+  const content = buildContentFixture([['バンカーの砂に触れる'], ['失格になる場合']], {}, [
+    ['バンカー', 'ばんかー'],
+    ['失格', 'しっかく'],
+    [longHeadword, longReading],
+  ]);
+
+  it.each([
+    ['a katakana word', 'ばんかー', 'バンカーの砂に触れる'],
+    ['a kanji word', 'しっかく', '失格になる場合'],
+  ])('finds %s outside the glossary', (_, query, expectedTitle) => {
+    expect(searchTitles(content, query)).toContain(expectedTitle);
+  });
+
+  it('finds the term of a long reading', () => {
+    expect(getFirstTitle(content, `${longReading}とは`)).toBe(longHeadword);
+  });
+});
+
 describe('search in Korean', () => {
   const content = buildContentFixture(
     [
@@ -99,6 +174,16 @@ describe('search in Korean', () => {
     ['an unspaced sentence', '공이모래에박혔어요', '벙커에 있는 볼'],
   ])('handles %s', (_, query, expectedTitle) => {
     expect(getFirstTitle(content, query)).toBe(expectedTitle);
+  });
+});
+
+describe('headwords of Korean glossary terms', () => {
+  it('finds the bare noun of a word that has a particle in a headword', () => {
+    const content = buildContentFixture([['위험한 동물', '동물']], { suffixes: ['이'] }, [
+      ['동물이 만든 구멍'],
+    ]);
+
+    expect(searchTitles(content, '동물이')).toContain('위험한 동물');
   });
 });
 

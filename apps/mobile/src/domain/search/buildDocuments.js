@@ -42,6 +42,7 @@ function buildTermDocument({ id, ruleRefs, word, reading, definition }, keywords
     id,
     ruleRefs: ruleRefs.slice(0, MAX_RULE_REF_COUNT),
     title: word,
+    reading,
     text: definition,
     keywords: [reading, keywords[id]].filter(Boolean).join(','),
     prior: PRIORS.term,

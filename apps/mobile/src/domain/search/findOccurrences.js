@@ -1,8 +1,9 @@
+import { isCompoundPart } from './lexicon';
 import { isAlphanumericAt, isCjk, isHangul } from './normalizeText';
 
 const QUALITY = { word: 1, completion: 0.8, compoundPart: 0.7, derivation: 0.4, none: 0 };
 const MIN_COMPOUND_PART_LENGTH = 3;
-const MIN_INNER_PART_LENGTH = 5;
+const MIN_DISTINCTIVE_LENGTH = 5;
 const MIN_DERIVATION_LENGTH = 5;
 
 function isInflection({ suffixes, unstemmedWords }, stem, ending) {
@@ -13,30 +14,58 @@ function isInflection({ suffixes, unstemmedWords }, stem, ending) {
   return ending.length > 2 && stem.endsWith(ending[0]) && suffixes.has(ending.slice(1));
 }
 
-function rateLatinMatch(vocabulary, { stem, prefix }, isWordStart, ending) {
-  const isWordEnd = isInflection(vocabulary, stem, ending);
-  if (isWordStart && isWordEnd) return QUALITY.word;
-  if (isWordStart && prefix && (stem + ending).startsWith(prefix)) return QUALITY.completion;
-  if (vocabulary.hasCompounds) {
-    const minLength = isWordStart || isWordEnd ? MIN_COMPOUND_PART_LENGTH : MIN_INNER_PART_LENGTH;
-    return stem.length >= minLength ? QUALITY.compoundPart : QUALITY.none;
-  }
-  return stem.length >= MIN_DERIVATION_LENGTH ? QUALITY.derivation : QUALITY.none;
+/** A stop word counts, because it may be a verb's particle, as in "weglegen". */
+function isKnownPart(index, part) {
+  if (part.length >= MIN_COMPOUND_PART_LENGTH && isCompoundPart(index, part)) return true;
+  return part.length > 1 && index.vocabulary.stopWords.has(part);
 }
 
-function matchLatinAt(vocabulary, form, text, start) {
-  const isWordStart = !isAlphanumericAt(text, start - 1);
-  const mayBePart = vocabulary.hasCompounds && form.stem.length >= MIN_COMPOUND_PART_LENGTH;
-  if (!isWordStart && !mayBePart) return null;
+/** Returns whether `ending` is a known word, after an optional inflection or linking letter. */
+function isKnownEnding(index, stem, ending) {
+  for (let offset = 0; offset <= ending.length - MIN_COMPOUND_PART_LENGTH; offset += 1) {
+    const isBoundary = isInflection(index.vocabulary, stem, ending.slice(0, offset));
+    if (isBoundary && isCompoundPart(index, ending.slice(offset))) return true;
+  }
+  return false;
+}
+
+/**
+ * A short stem also occurs by chance, as "ast" does in "hast". It is a part of a compound only if
+ * `beginning` and `ending`, the rest of the word, are words themselves.
+ */
+function isCompound(index, beginning, stem, ending) {
+  if (stem.length >= MIN_DISTINCTIVE_LENGTH) return true;
+  if (beginning === '') return isKnownEnding(index, stem, ending);
+  return isInflection(index.vocabulary, stem, ending) && isKnownPart(index, beginning);
+}
+
+function rateLatinMatch(index, { stem, prefix }, beginning, ending) {
+  const { vocabulary } = index;
+  if (beginning === '' && isInflection(vocabulary, stem, ending)) return QUALITY.word;
+  if (beginning === '' && prefix && (stem + ending).startsWith(prefix)) return QUALITY.completion;
+  if (!vocabulary.hasCompounds) {
+    return stem.length >= MIN_DERIVATION_LENGTH ? QUALITY.derivation : QUALITY.none;
+  }
+  const isPart =
+    stem.length >= MIN_COMPOUND_PART_LENGTH && isCompound(index, beginning, stem, ending);
+  return isPart ? QUALITY.compoundPart : QUALITY.none;
+}
+
+function matchLatinAt(index, form, text, start) {
+  const mayBePart = index.vocabulary.hasCompounds && form.stem.length >= MIN_COMPOUND_PART_LENGTH;
+  if (!mayBePart && isAlphanumericAt(text, start - 1)) return null;
+  let wordStart = start;
+  while (mayBePart && isAlphanumericAt(text, wordStart - 1)) wordStart -= 1;
   const stemEnd = start + form.stem.length;
   let wordEnd = stemEnd;
   while (isAlphanumericAt(text, wordEnd)) wordEnd += 1;
-  const quality = rateLatinMatch(vocabulary, form, isWordStart, text.slice(stemEnd, wordEnd));
+  const beginning = text.slice(wordStart, start);
+  const quality = rateLatinMatch(index, form, beginning, text.slice(stemEnd, wordEnd));
   if (quality === QUALITY.none) return null;
   return { start, end: quality === QUALITY.compoundPart ? stemEnd : wordEnd, quality };
 }
 
-function matchCjkAt(vocabulary, { stem }, text, start) {
+function matchCjkAt(index, { stem }, text, start) {
   // A single Hangul syllable inside a word is rarely the word that it spells alone.
   const isInnerSyllable = stem.length === 1 && isHangul(stem) && isHangul(text.charAt(start - 1));
   return isInnerSyllable ? null : { start, end: start + stem.length, quality: QUALITY.word };
@@ -47,12 +76,12 @@ function matchCjkAt(vocabulary, { stem }, text, start) {
  * if `form.prefix` is set, a completion of that prefix.
  * @returns {{ start: number, end: number, quality: number }[]} At most `limit`, in text order.
  */
-export function findOccurrences(vocabulary, form, text, limit = Infinity) {
+export function findOccurrences(index, form, text, limit = Infinity) {
   const matchAt = isCjk(form.stem) ? matchCjkAt : matchLatinAt;
   const occurrences = [];
   let start = text.indexOf(form.stem);
   while (start !== -1 && occurrences.length < limit) {
-    const occurrence = matchAt(vocabulary, form, text, start);
+    const occurrence = matchAt(index, form, text, start);
     if (occurrence) occurrences.push(occurrence);
     start = text.indexOf(form.stem, start + form.stem.length);
   }
@@ -60,8 +89,8 @@ export function findOccurrences(vocabulary, form, text, limit = Infinity) {
 }
 
 /** Returns whether any document of `index` contains `form`. */
-export function hasOccurrence({ vocabulary, fields }, form) {
-  return Object.values(fields).some(
-    ({ text }) => findOccurrences(vocabulary, form, text, 1).length > 0,
+export function hasOccurrence(index, form) {
+  return Object.values(index.fields).some(
+    ({ text }) => findOccurrences(index, form, text, 1).length > 0,
   );
 }

@@ -28,12 +28,12 @@ function normalizeWithOffsets(text) {
   return { normalizedText: parts.join(''), getOffset: (offset) => offsets[offset] };
 }
 
-function findRanges(vocabulary, concepts, text) {
+function findRanges(index, concepts, text) {
   const { normalizedText, getOffset } = normalizeWithOffsets(text);
   return concepts
     .flatMap((concept) =>
       concept.forms
-        .flatMap((form) => findOccurrences(vocabulary, form, normalizedText))
+        .flatMap((form) => findOccurrences(index, form, normalizedText))
         .map(({ start, end }) => ({ start: getOffset(start), end: getOffset(end), concept })),
     )
     .sort((a, b) => a.start - b.start || b.end - a.end);
@@ -95,8 +95,8 @@ function buildSpans(text, ranges, { start, end }) {
 export function highlightResult(content, query, { title, text }) {
   const index = getSearchIndex(content);
   const { concepts } = parseQuery(index, query);
-  const titleRanges = findRanges(index.vocabulary, concepts, title);
-  const textRanges = findRanges(index.vocabulary, concepts, text);
+  const titleRanges = findRanges(index, concepts, title);
+  const textRanges = findRanges(index, concepts, text);
   return {
     titleSpans: buildSpans(title, titleRanges, { start: 0, end: title.length }),
     excerptSpans: buildSpans(text, textRanges, selectExcerpt(index, textRanges, text)),

@@ -1,9 +1,10 @@
 import { distance } from 'fastest-levenshtein';
 import { getSpellingKey } from './getSpellingKey';
-import { SCRIPT_RANGES, isCjk, splitWords } from './normalizeText';
+import { SCRIPT_RANGES, isCjk, isHangul, splitWords } from './normalizeText';
+import { stemWord } from './vocabulary';
 
 const MIN_TYPO_LENGTH = 4;
-// Below this length, a different first letter usually means a different word.
+// Below this stem length, a different first letter usually means a different word.
 const MIN_FIRST_LETTER_TYPO_LENGTH = 6;
 const MIN_TWO_TYPO_LENGTH = 9;
 const KATAKANA_WORD_PATTERN = new RegExp(`[${SCRIPT_RANGES.katakana}]{2,}`, 'g');
@@ -11,35 +12,80 @@ const KATAKANA_WORD_PATTERN = new RegExp(`[${SCRIPT_RANGES.katakana}]{2,}`, 'g')
 const lexiconByIndex = new WeakMap();
 const spellingsByIndex = new WeakMap();
 
-function buildLexicon({ documents, fields, vocabulary }) {
-  const { text, offsets } = fields.title;
-  // An unspaced CJK title is a sentence and not a word, except in the glossary.
-  const titleWords = documents.flatMap(({ type }, documentIndex) =>
-    splitWords(text.slice(offsets[documentIndex], offsets[documentIndex + 1])).filter(
-      (word) => type === 'term' || !isCjk(word),
-    ),
-  );
-  const vocabularyText = `${vocabulary.synonymGroups.join()},${fields.keywords.text}`;
-  const katakanaWords = text.match(KATAKANA_WORD_PATTERN) ?? [];
-  return new Set(titleWords.concat(katakanaWords, splitWords(vocabularyText)));
+function endsInSuffix({ suffixes }, word) {
+  return word.split('').some((_, offset) => offset > 0 && suffixes.has(word.slice(offset)));
 }
 
-/** Returns the set of words in the titles, keywords and synonyms, built on first use. */
+function getTitleWords({ fields }, documentIndex) {
+  const { text, offsets } = fields.title;
+  return splitWords(text.slice(offsets[documentIndex], offsets[documentIndex + 1]));
+}
+
+/** A Korean word before the last may carry a particle, and would then hide the bare noun. */
+function listHeadwords(vocabulary, titleWords) {
+  return titleWords.filter(
+    (word, wordIndex) =>
+      wordIndex === titleWords.length - 1 || !isHangul(word) || !endsInSuffix(vocabulary, word),
+  );
+}
+
+function buildLexicon(index) {
+  const { documents, fields, vocabulary } = index;
+  // An unspaced CJK title is a sentence and not a word, except in the glossary.
+  const titleWords = documents.flatMap(({ type }, documentIndex) => {
+    const words = getTitleWords(index, documentIndex);
+    return type === 'term'
+      ? listHeadwords(vocabulary, words)
+      : words.filter((word) => !isCjk(word));
+  });
+  const katakanaWords = fields.title.text.match(KATAKANA_WORD_PATTERN) ?? [];
+  const vocabularyText = `${vocabulary.synonymGroups.join()},${fields.keywords.text}`;
+  const words = new Set(titleWords.concat(katakanaWords, splitWords(vocabularyText)));
+  let maxWordLength = 0;
+  words.forEach(({ length }) => {
+    if (length > maxWordLength) maxWordLength = length;
+  });
+  // A kana reading is a spelling of its headword, and not a word of its own.
+  documents.forEach(({ reading }) => reading && isCjk(reading) && words.delete(reading));
+  return { words, maxWordLength };
+}
+
+/**
+ * Returns the words in the titles, keywords and synonyms, built on first use.
+ * @returns {{ words: Set<string>, maxWordLength: number }} The length also covers the readings.
+ */
 export function getLexicon(index) {
   if (!lexiconByIndex.has(index)) lexiconByIndex.set(index, buildLexicon(index));
   return lexiconByIndex.get(index);
 }
 
-/** Returns a map from spelling key to the first lexicon word with that key, built on first use. */
+/** Returns whether `part` is a lexicon word, with or without an inflection or a linking letter. */
+export function isCompoundPart(index, part) {
+  const { words } = getLexicon(index);
+  return words.has(part) || words.has(stemWord(index.vocabulary, part));
+}
+
+function buildSpellings(index) {
+  const spellings = new Map();
+  const addSpelling = (spelling, word) => {
+    const key = isCjk(spelling) ? getSpellingKey(spelling) : spelling;
+    if (!spellings.has(key)) spellings.set(key, word);
+  };
+  getLexicon(index).words.forEach((word) => addSpelling(word, word));
+  index.documents.forEach(({ reading }, documentIndex) => {
+    if (!reading || !isCjk(reading)) return;
+    const headwords = getTitleWords(index, documentIndex);
+    addSpelling(reading, headwords.length === 1 ? headwords[0] : reading);
+  });
+  return spellings;
+}
+
+/**
+ * Returns a map from spelling key to the first lexicon word with that key, or else to the glossary
+ * headword with that reading. It is built on first use.
+ */
 export function getSpellings(index) {
-  if (!spellingsByIndex.has(index)) {
-    const spellings = new Map();
-    getLexicon(index).forEach((word) => {
-      const key = isCjk(word) ? getSpellingKey(word) : word;
-      if (!spellings.has(key)) spellings.set(key, word);
-    });
-    spellingsByIndex.set(index, spellings);
-  }
+  if (!spellingsByIndex.has(index)) spellingsByIndex.set(index, buildSpellings(index));
   return spellingsByIndex.get(index);
 }
 
@@ -59,11 +105,12 @@ export function correctTypo(index, word) {
   const typed = isCjk(word) ? getSpellingKey(word) : word;
   if (typed.length < MIN_TYPO_LENGTH) return undefined;
   const maxCost = word.length >= MIN_TWO_TYPO_LENGTH ? 2 : 1;
+  const mayChangeFirstLetter =
+    stemWord(index.vocabulary, typed).length >= MIN_FIRST_LETTER_TYPO_LENGTH;
   let best = { cost: Infinity };
   getSpellings(index).forEach((candidate, key) => {
     if (Math.abs(key.length - typed.length) > maxCost) return;
-    if (key[0] !== typed[0] && typed.length < MIN_FIRST_LETTER_TYPO_LENGTH) return;
-    if (key[0] !== typed[0] && !key.endsWith(typed.slice(2))) return;
+    if (key[0] !== typed[0] && !(mayChangeFirstLetter && key.endsWith(typed.slice(2)))) return;
     const cost = getTypoCost(typed, key);
     if (cost <= maxCost && cost < best.cost) best = { cost, candidate };
   });

@@ -5,11 +5,11 @@ import { getCached } from './getCached';
 const BODY_FREQUENCY_WEIGHT = 0.5;
 
 /** Returns the best occurrence of any of `forms` in each passage of the field. */
-function matchField(vocabulary, forms, { text, offsets, documentIndexes }) {
+function matchField(index, forms, { text, offsets, documentIndexes }) {
   const matchesByPassage = new Map();
   forms.forEach((form) => {
     let passageIndex = 0;
-    findOccurrences(vocabulary, form, text).forEach(({ start, end, quality }) => {
+    findOccurrences(index, form, text).forEach(({ start, end, quality }) => {
       while (offsets[passageIndex + 1] <= start) passageIndex += 1;
       const strength = quality * form.weight;
       if (strength > (matchesByPassage.get(passageIndex)?.strength ?? 0)) {
@@ -32,17 +32,15 @@ function computeIdf(documentCount, { title, keywords, body }) {
  * @returns {{ idf: number, title: object[], keywords: object[], body: object[] }} The inverse
  * document frequency times the concept's weight, and the matches in each field.
  */
-export function matchConcept(
-  { documents, fields, vocabulary, matchCache },
-  { key, forms, weight },
-) {
+export function matchConcept(index, { key, forms, weight }) {
+  const { documents, fields, matchCache } = index;
   return getCached(matchCache, key, () => {
     // A single letter starts a word in almost every document, so it is matched in titles only.
     const longForms = forms.filter(({ stem }) => !/^[a-z]$/.test(stem));
     const matches = {
-      title: matchField(vocabulary, forms, fields.title),
-      keywords: matchField(vocabulary, longForms, fields.keywords),
-      body: matchField(vocabulary, longForms, fields.body),
+      title: matchField(index, forms, fields.title),
+      keywords: matchField(index, longForms, fields.keywords),
+      body: matchField(index, longForms, fields.body),
     };
     return { ...matches, idf: weight * computeIdf(documents.length, matches) };
   });

@@ -1,10 +1,11 @@
 import { distance } from 'fastest-levenshtein';
+import { hasOccurrence } from './findOccurrences';
 import { getCached } from './getCached';
 import { isCjk, isHangul, normalizeText, splitWords } from './normalizeText';
 import { parseRuleNumber } from './parseRuleNumber';
 import { resolveLatinWord } from './resolveLatinWord';
 import { segmentCjkRun } from './segmentCjkRun';
-import { getSynonymKey, stemWord } from './vocabulary';
+import { findSynonyms, stemPhrase } from './vocabulary';
 
 const MAX_QUERY_LENGTH = 800;
 const MAX_CONCEPT_COUNT = 40;
@@ -13,6 +14,8 @@ const MIN_SENTENCE_WORD_COUNT = 8;
 const MAX_SHORT_WORD_LENGTH = 5;
 const SYNONYM_WEIGHT = 0.9;
 const WEAK_WORD_WEIGHT = 0.5;
+// A corrected or completed word may be a valid word that the content does not contain.
+const INFERRED_WORD_WEIGHT = 0.6;
 
 function normalizeQuery({ characterVariants }, query) {
   const characters = query.split('');
@@ -22,9 +25,10 @@ function normalizeQuery({ characterVariants }, query) {
 }
 
 function resolveWord(index, word, isIncomplete) {
-  const resolve = isCjk(word) ? segmentCjkRun : resolveLatinWord;
   return getCached(index.wordCache, `${word}:${isIncomplete}`, () =>
-    resolve(index, word, isIncomplete),
+    isCjk(word)
+      ? segmentCjkRun(index, word, isIncomplete).map((text) => ({ text }))
+      : resolveLatinWord(index, word, isIncomplete),
   );
 }
 
@@ -39,7 +43,7 @@ function resolveWords(index, typedWords, endsIncomplete) {
   return typedWords.flatMap((typedWord, wordIndex) => {
     const isIncomplete = endsIncomplete && wordIndex === typedWords.length - 1;
     const words = resolveWord(index, typedWord, isIncomplete);
-    return isSentence ? words.filter((word) => !isUnlikelyCorrection(typedWord, word)) : words;
+    return words.filter(({ text }) => !isSentence || !isUnlikelyCorrection(typedWord, text));
   });
 }
 
@@ -49,10 +53,12 @@ function groupPhrases(vocabulary, words) {
   let start = 0;
   while (start < words.length) {
     const phraseWords = words.slice(start, start + MAX_SYNONYM_WORD_COUNT);
-    const getSynonyms = () => vocabulary.synonymsByKey.get(getSynonymKey(vocabulary, phraseWords));
-    while (phraseWords.length > 1 && !getSynonyms()) phraseWords.pop();
-    phrases.push({ text: phraseWords.join(' '), synonyms: getSynonyms() ?? [] });
-    start += phraseWords.length;
+    const texts = phraseWords.map(({ text }) => text);
+    while (texts.length > 1 && !findSynonyms(vocabulary, texts.join(' '))) texts.pop();
+    const text = texts.join(' ');
+    const isCorrected = texts.length === 1 && phraseWords[0].isCorrected;
+    phrases.push({ text, isCorrected, synonyms: findSynonyms(vocabulary, text) ?? [] });
+    start += texts.length;
   }
   return phrases;
 }
@@ -64,30 +70,37 @@ function listStems(vocabulary, phrase) {
     const insertSpace = (_, offset) => `${joined.slice(0, offset)} ${joined.slice(offset)}`.trim();
     return [phrase, ...joined.split('').map(insertSpace)];
   }
-  const lastWordStart = phrase.lastIndexOf(' ') + 1;
-  const stem = phrase.slice(0, lastWordStart) + stemWord(vocabulary, phrase.slice(lastWordStart));
+  const stem = stemPhrase(vocabulary, phrase);
   // "dropped" also matches "drop". Shorter stems are excluded, so "putted" does not match "put".
   const hasDoubledEnding = stem !== phrase && /[a-z]{3}([a-z])\1$/.test(stem);
   return hasDoubledEnding ? [stem, stem.slice(0, -1)] : [stem];
 }
 
-function buildConcept(vocabulary, { text, synonyms }, isIncomplete) {
+function getConceptWeight(index, { text, synonyms, isCorrected }, isIncomplete) {
+  if (index.vocabulary.weakWords.has(text)) return WEAK_WORD_WEIGHT;
+  const isOnlyPrefix =
+    isIncomplete &&
+    !isCjk(text) &&
+    synonyms.length === 0 &&
+    !hasOccurrence(index, { stem: stemPhrase(index.vocabulary, text) });
+  return isCorrected || isOnlyPrefix ? INFERRED_WORD_WEIGHT : 1;
+}
+
+function buildConcept(index, { text, synonyms, isCorrected }, isIncomplete) {
   const formsByStem = new Map();
   const addForms = (phrase, weight, prefix) => {
-    listStems(vocabulary, phrase).forEach((stem) =>
+    listStems(index.vocabulary, phrase).forEach((stem) =>
       formsByStem.set(stem, { stem, weight, prefix }),
     );
   };
   synonyms.forEach((synonym) => addForms(synonym, SYNONYM_WEIGHT));
   addForms(text, 1, isIncomplete ? text : undefined);
-  return {
-    key: `${text}:${isIncomplete}`,
-    forms: [...formsByStem.values()],
-    weight: vocabulary.weakWords.has(text) ? WEAK_WORD_WEIGHT : 1,
-  };
+  const weight = getConceptWeight(index, { text, synonyms, isCorrected }, isIncomplete);
+  return { key: `${text}:${isIncomplete}:${weight}`, forms: [...formsByStem.values()], weight };
 }
 
-function buildConcepts(vocabulary, phrases, endsInPrefix) {
+function buildConcepts(index, phrases, endsInPrefix) {
+  const { vocabulary } = index;
   const isMeaningful = ({ text }) => !vocabulary.stopWords.has(text) && !/^[a-z]$/.test(text);
   // Without any other word, the last stop word is kept: "for" may be the start of "fore".
   const selectedPhrases = phrases.some(isMeaningful)
@@ -96,7 +109,7 @@ function buildConcepts(vocabulary, phrases, endsInPrefix) {
   const conceptsByStem = new Map();
   selectedPhrases.forEach((phrase) => {
     const isIncomplete = endsInPrefix && phrase === phrases[phrases.length - 1];
-    const concept = buildConcept(vocabulary, phrase, isIncomplete);
+    const concept = buildConcept(index, phrase, isIncomplete);
     // Synonyms and inflections share their first stem, so a repeated idea counts once.
     const [{ stem }] = concept.forms;
     if (!conceptsByStem.has(stem)) conceptsByStem.set(stem, concept);
@@ -118,7 +131,7 @@ function parseUncachedQuery(index, query) {
   const phrases = groupPhrases(vocabulary, words);
   const lastPhrase = phrases[phrases.length - 1];
   const endsInPrefix = endsIncomplete && lastPhrase && !isCompleteWord(index, lastPhrase);
-  return { ruleIds, concepts: buildConcepts(vocabulary, phrases, endsInPrefix) };
+  return { ruleIds, concepts: buildConcepts(index, phrases, endsInPrefix) };
 }
 
 /**

@@ -1,6 +1,6 @@
 import { hasOccurrence } from './findOccurrences';
-import { correctTypo, getLexicon } from './lexicon';
-import { stemWord } from './vocabulary';
+import { correctTypo, isCompoundPart } from './lexicon';
+import { findSynonyms, stemWord } from './vocabulary';
 
 const MIN_PART_LENGTH = 3;
 const MIN_LONE_PART_LENGTH = 4;
@@ -11,15 +11,9 @@ function isKnownWord(index, word, isIncomplete) {
   const stem = stemWord(vocabulary, word);
   return (
     vocabulary.stopWords.has(word) ||
-    vocabulary.synonymsByKey.has(stem) ||
+    findSynonyms(vocabulary, word) !== undefined ||
     hasOccurrence(index, { stem, prefix: isIncomplete ? word : undefined })
   );
-}
-
-/** The stem test also accepts a linking letter that is a suffix, such as the German "s". */
-function isCompoundPart(index, part) {
-  const lexicon = getLexicon(index);
-  return lexicon.has(part) || lexicon.has(stemWord(index.vocabulary, part));
 }
 
 function splitCompound(index, word, maxPartCount = 3) {
@@ -46,15 +40,18 @@ function findLongestPart(index, word) {
 /**
  * Maps a typed Latin `word` to words that the content knows: itself, its spelling without
  * "ae", "oe", "ue" and "aa", its correction, or the parts of a compound. Empty if there are none.
+ * @returns {{ text: string, isCorrected?: boolean }[]}
  */
 export function resolveLatinWord(index, word, isIncomplete) {
   if (word.length > MAX_WORD_LENGTH) return [];
   const spellings = new Set([word, word.replace(/([aou])e|(a)a/g, '$1$2')]);
   const known = [...spellings].find((spelling) => isKnownWord(index, spelling, isIncomplete));
-  if (known) return [known];
+  if (known) return [{ text: known }];
   const parts = splitCompound(index, word);
-  if (parts) return parts;
+  if (parts) return parts.map((text) => ({ text }));
   const correction = correctTypo(index, word);
-  if (correction) return [correction];
-  return index.vocabulary.hasCompounds ? findLongestPart(index, word) : [];
+  if (correction) return [{ text: correction, isCorrected: true }];
+  return index.vocabulary.hasCompounds
+    ? findLongestPart(index, word).map((text) => ({ text }))
+    : [];
 }

@@ -3,7 +3,8 @@ import { getSpellingKey } from './getSpellingKey';
 import { completeSpelling, correctTypo, getLexicon, getSpellings } from './lexicon';
 import { SCRIPT_RANGES, isHan, isHangul } from './normalizeText';
 
-const MAX_ENTRY_LENGTH = 14;
+// Bounds stop words, suffixes and unlisted words. Lexicon words and readings may be longer.
+const MAX_WORD_LENGTH = 14;
 // Shorter hiragana is usually grammar: てい in している is not ティー.
 const MIN_VARIANT_LENGTH = 3;
 
@@ -14,12 +15,13 @@ const HIRAGANA_PATTERN = new RegExp(`^[${hiragana}]`);
 
 function isEntry(index, text) {
   const { stopWords, suffixes } = index.vocabulary;
-  return getLexicon(index).has(text) || stopWords.has(text) || suffixes.has(text);
+  return getLexicon(index).words.has(text) || stopWords.has(text) || suffixes.has(text);
 }
 
 /** Returns the longest dictionary entry that `text` starts with, and its length in `text`. */
 function findLongestEntry(index, text) {
-  for (let length = Math.min(text.length, MAX_ENTRY_LENGTH); length > 0; length -= 1) {
+  const maxLength = Math.max(MAX_WORD_LENGTH, getLexicon(index).maxWordLength);
+  for (let length = Math.min(text.length, maxLength); length > 0; length -= 1) {
     const candidate = text.slice(0, length);
     if (isEntry(index, candidate)) return { word: candidate, length };
     if (length >= MIN_VARIANT_LENGTH && KANA_PATTERN.test(candidate)) {
@@ -48,7 +50,7 @@ function splitIntoBigrams(index, text) {
 }
 
 function findKnownPrefix(index, text) {
-  for (let length = Math.min(text.length, MAX_ENTRY_LENGTH); length > 0; length -= 1) {
+  for (let length = Math.min(text.length, MAX_WORD_LENGTH); length > 0; length -= 1) {
     const stem = text.slice(0, length);
     if (length > 1 && hasOccurrence(index, { stem })) return stem;
   }

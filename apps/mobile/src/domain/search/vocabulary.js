@@ -15,9 +15,36 @@ export function stemWord({ suffixes, unstemmedWords }, word) {
   return word;
 }
 
-/** Returns the key of `words` in `synonymsByKey`. It ignores spacing and the final inflection. */
-export function getSynonymKey(vocabulary, words) {
-  return stemWord(vocabulary, words.join(''));
+/** Removes the inflection suffix from the last word of `phrase`. */
+export function stemPhrase(vocabulary, phrase) {
+  const lastWordStart = phrase.lastIndexOf(' ') + 1;
+  return phrase.slice(0, lastWordStart) + stemWord(vocabulary, phrase.slice(lastWordStart));
+}
+
+function removeSpaces(phrase) {
+  return phrase.split(' ').join('');
+}
+
+/**
+ * Returns the synonyms of `phrase`, or undefined. It may differ from a listed phrase in spacing or
+ * in the final inflection, but not in both: "tee markeren" is not a form of "teemarker".
+ */
+export function findSynonyms(vocabulary, phrase) {
+  return (
+    vocabulary.synonymsByStem.get(stemPhrase(vocabulary, phrase)) ??
+    vocabulary.synonymsByLetters.get(removeSpaces(phrase))
+  );
+}
+
+function indexSynonyms(synonymGroups, getKey) {
+  const synonymsByKey = new Map();
+  synonymGroups.forEach((group) => {
+    group.forEach((phrase) => {
+      const key = getKey(phrase);
+      synonymsByKey.set(key, synonymsByKey.get(key)?.concat(group) ?? group);
+    });
+  });
+  return synonymsByKey;
 }
 
 /** Normalises the word lists of a language's search.json. Every list is optional. */
@@ -45,13 +72,11 @@ export function compileVocabulary({
         .map((phrase) => phrase.trim())
         .filter(Boolean),
     ),
-    synonymsByKey: new Map(),
   };
-  vocabulary.synonymGroups.forEach((group) => {
-    group.forEach((phrase) => {
-      const key = getSynonymKey(vocabulary, phrase.split(' '));
-      vocabulary.synonymsByKey.set(key, vocabulary.synonymsByKey.get(key)?.concat(group) ?? group);
-    });
-  });
-  return vocabulary;
+  const { synonymGroups } = vocabulary;
+  return {
+    ...vocabulary,
+    synonymsByStem: indexSynonyms(synonymGroups, (phrase) => stemPhrase(vocabulary, phrase)),
+    synonymsByLetters: indexSynonyms(synonymGroups, removeSpaces),
+  };
 }
