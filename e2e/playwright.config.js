@@ -16,9 +16,9 @@ function findChromium() {
   return executablePath;
 }
 
-/** A screenshot project that renders only the screens tagged `@main`. */
-function createVariant(name, use) {
-  return { name, testDir: 'screenshots', grep: /@main/, use };
+/** A screenshot project that renders only the screens whose tags match `grep`. */
+function createVariant(name, use, grep = /@main/) {
+  return { name, testDir: 'screenshots', grep, use };
 }
 
 const viteOptions = `--config dev/preview/vite.config.mjs --outDir ../../build/preview-${PREVIEW_PORT} --logLevel error`;
@@ -45,7 +45,7 @@ export default defineConfig({
     createVariant('sunlight', { appearance: 'highContrast' }),
     createVariant('large-text', { textScale: 2 }),
     ...LANGUAGES.map((language) =>
-      createVariant(`small-${language}`, { language, viewport: SMALL_VIEWPORT }),
+      createVariant(`small-${language}`, { language, viewport: SMALL_VIEWPORT }, /@main|@text/),
     ),
   ],
   webServer: {

@@ -1,7 +1,7 @@
 // These functions run in the browser, so they refer to nothing outside their own bodies.
 
-/** Multiplies every text size by `scale`, as a phone's setting does. Pictures and tabs are exempt. */
-export function scaleText(scale) {
+/** Enlarges the text as a phone's setting does. Pictures and tabs are exempt. */
+export function scaleText(scalesByFontSize) {
   const elements = [...document.querySelectorAll('[dir="auto"], input, textarea')].filter(
     (element) =>
       !element.closest('[role="img"], [role="tablist"], [data-scaled]') &&
@@ -9,6 +9,7 @@ export function scaleText(scale) {
   );
   elements.forEach((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
+    const scale = scalesByFontSize[parseFloat(fontSize)];
     element.style.setProperty('font-size', `${parseFloat(fontSize) * scale}px`);
     element.style.setProperty('line-height', `${parseFloat(lineHeight) * scale}px`);
     element.setAttribute('data-scaled', '');

@@ -1,6 +1,10 @@
 import path from 'node:path';
+import { createJiti } from 'jiti';
 import { findLayoutFaults, scaleText } from './layoutChecks.js';
 import { expect, test as appTest } from './test.js';
+
+// The app's package is not an ES module package, so Node cannot import its files directly.
+const { getMaxFontScale, TEXT_VARIANTS } = await createJiti(import.meta.url).import('../../apps/mobile/src/design-system/typography.js');
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
 const ANIMATION_SETTLE_MS = 450;
@@ -10,6 +14,15 @@ const SMALL_PHONE_INSETS = { top: 24, bottom: 16 };
 /** Returns the file for the screenshot `name` of the running project. */
 export function getScreenshotPath(name) {
   return path.join(OUTPUT_DIRECTORY, appTest.info().project.name, `${name}.png`);
+}
+
+function getScalesByFontSize(textScale) {
+  return Object.fromEntries(
+    Object.values(TEXT_VARIANTS).map(({ fontSize }) => [
+      fontSize,
+      Math.min(textScale, getMaxFontScale(fontSize)),
+    ]),
+  );
 }
 
 /** `test` with `capture(name)`, which saves a screenshot and checks the screen's layout. */
@@ -25,7 +38,7 @@ export const test = appTest.extend({
 
     await use(async (name) => {
       await page.waitForTimeout(ANIMATION_SETTLE_MS);
-      if (textScale !== 1) await page.evaluate(scaleText, textScale);
+      if (textScale !== 1) await page.evaluate(scaleText, getScalesByFontSize(textScale));
       await page.screenshot({ path: getScreenshotPath(name) });
       const hasCrashed = await app.getText('common:crash.message').isVisible();
       expect(hasCrashed).toBe(name === 'crash');

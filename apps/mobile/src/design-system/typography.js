@@ -18,6 +18,17 @@ export const TEXT_VARIANTS = {
   small: { fontSize: 12, lineHeight: 16, weight: '600' },
 };
 
+const MAX_SCALED_FONT_SIZE = 32;
+const MIN_FONT_SCALE_LIMIT = 1.2;
+
+/**
+ * Returns how far the system's text size may enlarge `fontSize`. Body text reaches 200%. Headings,
+ * which start large, grow less, so that their words still fit on a line.
+ */
+export function getMaxFontScale(fontSize) {
+  return Math.max(MIN_FONT_SCALE_LIMIT, MAX_SCALED_FONT_SIZE / fontSize);
+}
+
 /**
  * Creates the text style of each variant, plus `strong` for bold spans.
  * `usesSystemFont` is for scripts that Figtree lacks: Android's fallback glyphs ignore the weight

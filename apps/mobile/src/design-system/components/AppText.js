@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import { Text } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { colorRolePropType, stylePropType, textVariantPropType } from '../propTypes';
+import { getMaxFontScale } from '../typography';
 
 /** Text in one of the type variants and colour roles. */
 export default function AppText({
@@ -14,6 +15,7 @@ export default function AppText({
   const { typography, colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={getMaxFontScale(typography[variant].fontSize)}
       style={[
         typography[variant],
         { color: colors[color] },

@@ -9,6 +9,12 @@ import IconButton from './IconButton';
 import Row from './Row';
 
 const EXIT_ICONS = { back: 'chevron-back', close: 'close' };
+const LONG_TITLE_LENGTH = 12;
+
+function getTitleVariant(title, hasExit) {
+  if (!hasExit) return 'display';
+  return title.length > LONG_TITLE_LENGTH ? 'heading' : 'title';
+}
 
 /**
  * A screen's title bar. `exit` selects the button that leaves the screen; a tab's first screen has
@@ -25,7 +31,7 @@ export default function ScreenHeader({ title, exit = 'back', trailing, children 
       )}
       <View style={layoutStyles.fill}>
         {title ? (
-          <AppText variant={hasExit ? 'title' : 'display'} role="heading">
+          <AppText variant={getTitleVariant(title, hasExit)} role="heading">
             {title}
           </AppText>
         ) : (

@@ -8,7 +8,7 @@ import { radii, spacing } from '../tokens';
 import Segment from './Segment';
 
 /**
- * A single choice among `segments`. They share the width equally or, with `isScrollable`, keep
+ * A single choice among `segments`. Two share the width or, with `isScrollable`, keep
  * their own widths and scroll the selected one into view.
  */
 export default function SegmentedControl({
@@ -88,6 +88,6 @@ const useStyles = createStyleHook(({ colors, outline }) => ({
     overflow: 'hidden',
     ...outline,
   },
-  equalWidth: { flexBasis: 0, flexShrink: 1 },
+  equalWidth: { minWidth: '45%', flexShrink: 1 },
   scrollContent: { flexGrow: 1 },
 }));
