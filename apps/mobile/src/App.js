@@ -1,5 +1,6 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import PropTypes from 'prop-types';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -11,9 +12,13 @@ import AppNavigation from './navigation/AppNavigation';
 import { createAppStore } from './store/createAppStore';
 import { launchApp, subscribeToDevice } from './store/lifecycleThunks';
 
+// Android mounts the app again in the same runtime when it recreates the activity. A second store
+// would compete with the first for the storage keys.
+const getStore = weakMapMemoize(createAppStore);
+
 /** The root component. An entry file supplies `services`; see ServicesContext for their shape. */
 export default function App({ services, initialNavigationState }) {
-  const [store] = useState(() => createAppStore(services));
+  const store = getStore(services);
 
   useEffect(() => {
     const unsubscribe = store.dispatch(subscribeToDevice());

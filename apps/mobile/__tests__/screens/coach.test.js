@@ -163,7 +163,7 @@ describe('a photo', () => {
     expect(await screen.findByLabelText('Your photo')).toBeOnTheScreen();
   });
 
-  it('gives way to text when both sources are denied', async () => {
+  it('is unavailable, leaving text only, when both sources are denied', async () => {
     await renderCoach({ cameraPermission: 'denied', libraryPermission: 'denied' });
     await attachPhoto();
 

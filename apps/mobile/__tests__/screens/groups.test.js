@@ -195,6 +195,15 @@ describe('a group', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('is no longer shown once the server has lost the profile', async () => {
+    const { api, member } = await renderGroup('member');
+    await api.deleteProfile(member.token);
+
+    await pullToRefresh();
+
+    expect(screen.getByText('This group isn’t available')).toBeOnTheScreen();
+  });
+
   it('tells a member who has been removed', async () => {
     const { api, owner, member, group } = await renderGroup('member');
     await api.removeMember(owner.token, { groupId: group.id, userId: member.userId });

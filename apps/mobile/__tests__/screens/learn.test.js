@@ -109,7 +109,7 @@ describe('unreadable storage', () => {
     expect(screen.getByText('Drop to the side')).toBeOnTheScreen();
   });
 
-  it('holds back the course until Retry succeeds', async () => {
+  it('hides the course until Retry succeeds', async () => {
     const app = await renderApp({ tab: 'Learn', controls });
     expect(screen.queryByText('Your course')).not.toBeOnTheScreen();
 

@@ -70,3 +70,12 @@ it('links to the terms in the active language', async () => {
 
   expect(app.services.links.openUrl).toHaveBeenCalledWith('https://redstake.example/terms?lang=en');
 });
+
+it('unlocks premium when a pending purchase has been approved in the background', async () => {
+  const app = await renderPaywall({ controls: { billingOutcome: 'pending' } });
+  await pressButton(TRIAL_LABEL);
+
+  await app.setControls({ billingOutcome: 'purchased', clockOffsetMs: DAY_MS });
+
+  expect(screen.getByText('Welcome to Premium')).toBeOnTheScreen();
+});

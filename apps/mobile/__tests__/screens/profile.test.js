@@ -3,7 +3,19 @@ import { StatusBar } from 'react-native';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { renderAsMember } from '../support/renderAsMember';
 
+const CERTIFICATE_ROUTE = { rootScreen: 'Certificate', params: { examId: 'module-1' } };
+
 describe('settings', () => {
+  it('explains why a name with a bidirectional override is refused', async () => {
+    await renderApp({ tab: 'Profile' });
+    await pressButton('Add a display name');
+
+    await fillField('Display name', 'Player\u202eA');
+    await pressButton('Save');
+
+    expect(screen.getByText(/hidden control characters/)).toBeOnTheScreen();
+  });
+
   it('applies a chosen language at once, and keeps it after a restart', async () => {
     const app = await renderApp({ tab: 'Profile', screen: 'Language' });
 
@@ -71,6 +83,24 @@ describe('a certificate', () => {
     expect(services.share.open).toHaveBeenCalledWith(
       expect.objectContaining({ url: 'https://redstake.example/c/sample-module-1' }),
     );
+  });
+
+  it('names its holder after an offline restart', async () => {
+    const app = await shareCertificate();
+    await app.setControls({ isOnline: false });
+
+    await app.restart(CERTIFICATE_ROUTE);
+
+    expect(screen.getByText('Awarded to Player A')).toBeOnTheScreen();
+  });
+
+  it('cannot be unpublished from a backup that lacks the identity', async () => {
+    const app = await shareCertificate();
+    await app.services.identityStorage.clear();
+
+    await app.restart(CERTIFICATE_ROUTE);
+
+    expect(screen.queryByText('Stop sharing')).not.toBeOnTheScreen();
   });
 
   it('can be unpublished', async () => {

@@ -33,7 +33,7 @@ describe('a quiz', () => {
     expect(screen.queryByText('That’s right')).not.toBeOnTheScreen();
   });
 
-  it('carries on, and says so, when a write fails', async () => {
+  it('continues, with a warning, when a write fails', async () => {
     const app = await startQuickQuiz();
     await app.setControls({ storageOutcome: 'writeError' });
 

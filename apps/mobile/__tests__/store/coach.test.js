@@ -136,6 +136,14 @@ describe('the history', () => {
     expect(await phone.services.photos.listFileNames()).toEqual([sentFileName]);
   });
 
+  it('detaches a photo whose file is missing at launch', async () => {
+    await askQuestion('missing.jpg');
+
+    store = await launchStore(phone);
+
+    expect(getMessages()[0].photoFileName).toBeNull();
+  });
+
   it('keeps every photo when it cannot be read', async () => {
     await askQuestion(await pickPhoto());
     phone.controls.set({ storageOutcome: 'readError' });

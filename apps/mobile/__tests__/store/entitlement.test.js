@@ -1,3 +1,4 @@
+import { ENTITLEMENT_CHECK_TIMEOUT_MS } from '../../src/config/timeouts';
 import { NO_ENTITLEMENT } from '../../src/domain/access';
 import { DAY_MS } from '../../src/domain/time';
 import { checkAccess, purchasePlan, refreshEntitlement } from '../../src/store/entitlementSlice';
@@ -80,4 +81,18 @@ it('ignores a slow refresh that started before a purchase', async () => {
   await refresh;
 
   expect(store.getState().entitlement.premium).toBe(true);
+});
+
+it.each([
+  [{ kind: 'quick' }, 0],
+  [SIMULATION, ENTITLEMENT_CHECK_TIMEOUT_MS],
+])('starts %j within %i ms when the store does not answer', async (activity, waitMs) => {
+  await store.dispatch(purchasePlan('monthly'));
+  jest.spyOn(phone.services.billing, 'getEntitlement').mockReturnValue(new Promise(() => {}));
+  jest.setSystemTime(Date.now() + TRIAL_MS + 1);
+
+  const access = store.dispatch(checkAccess(activity));
+  await jest.advanceTimersByTimeAsync(waitMs);
+
+  expect(await access).toBe(true);
 });

@@ -28,6 +28,7 @@ function createPhoneWithText(text, controls) {
 describe('reading', () => {
   it.each(Object.keys(releasedRecords))('opens all of a version 1 "%s" record', async (key) => {
     const phone = createTestPhone({ stored: releasedRecords, controls: { isOnline: false } });
+    await phone.services.photos.pick('library');
 
     const store = await launchStore(phone);
 

@@ -62,6 +62,15 @@ describe('exam results', () => {
     expect(getProgress().certificates['module-1']).toMatchObject({ id, score: 10 });
   });
 
+  it('scores a fully answered exam at the next launch', async () => {
+    store.dispatch(startRun(MODULE_EXAM));
+    for (let index = 0; index < 10; index += 1) store.dispatch(answerQuestion(index, 0));
+
+    store = await launchStore(phone);
+
+    expect(getProgress().attempts).toHaveLength(1);
+  });
+
   it('records one attempt however often a run is finished', () => {
     store.dispatch(startRun(MODULE_EXAM));
 
@@ -136,6 +145,16 @@ describe('the weekly quiz', () => {
     expect(getProgress().activeRun).toBeNull();
   });
 
+  it('cannot be continued after its week', async () => {
+    store.dispatch(startRun(WEEKLY_QUIZ));
+    store.dispatch(answerQuestion(0, 0));
+    moveClock(7 * DAY_MS);
+
+    store = await launchStore(phone);
+
+    expect(getProgress().activeRun).toBeNull();
+  });
+
   it('is scored when it is ended early', async () => {
     store.dispatch(startRun(WEEKLY_QUIZ));
     await store.dispatch(answerQuestion(0, 0));
@@ -172,6 +191,12 @@ describe('review', () => {
     store.dispatch(playRun({ kind: 'review' }, 0));
 
     expect(getProgress().attempts.at(-1).score).toBe(3);
+  });
+
+  it('does not start without a due question', () => {
+    store.dispatch(playRun({ kind: 'review' }, 0));
+
+    expect(store.dispatch(startRun({ kind: 'review' }))).toBeNull();
   });
 
   it('leaves out premium questions for a free user', () => {

@@ -21,9 +21,10 @@ export async function settleApp() {
   for (let step = 0; step < SETTLE_STEP_COUNT; step += 1) await advanceTime(SETTLE_STEP_MS);
 }
 
+// A new `services` object gives the app a new store, as a new process would.
 async function mountApp(services, route) {
   const view = render(
-    <App services={services} initialNavigationState={createNavigationState(route)} />,
+    <App services={{ ...services }} initialNavigationState={createNavigationState(route)} />,
   );
   // The native view reports the window's metrics, and the provider renders nothing until then.
   fireEvent(screen.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', {

@@ -1,2 +1,3 @@
 export const REQUEST_TIMEOUT_MS = 10_000;
 export const COACH_TIMEOUT_MS = 30_000;
+export const ENTITLEMENT_CHECK_TIMEOUT_MS = 2000;

@@ -23,7 +23,7 @@ function getSortKey(term) {
 }
 
 function getSectionHeader(sortKey, language) {
-  const initial = sortKey[0].toUpperCase();
+  const initial = sortKey[0].toUpperCase().replace('Œ', 'O');
   if (language === 'sv' && SWEDISH_LETTERS.includes(initial)) return initial;
   // NFD separates accents, kana voicing marks and the jamo of a Hangul syllable.
   const [base] = initial.normalize('NFD');

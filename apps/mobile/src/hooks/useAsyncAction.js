@@ -4,7 +4,7 @@ import { showToast } from '../design-system/showToast';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 
 /**
- * Returns `[run, isRunning]` for the async `action`. `run` does nothing while an earlier call is
+ * Returns `[runAction, isRunning]` for the async `action`. `runAction` does nothing while an earlier call is
  * running, even before the next render. A failure goes to `onError`, or else to a toast.
  */
 export function useAsyncAction(action, onError) {
@@ -12,7 +12,7 @@ export function useAsyncAction(action, onError) {
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 
-  async function run(...parameters) {
+  async function runAction(...parameters) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
@@ -27,5 +27,5 @@ export function useAsyncAction(action, onError) {
     }
   }
 
-  return [run, isRunning];
+  return [runAction, isRunning];
 }

@@ -1,13 +1,21 @@
 import { DISPLAY_NAME_LENGTH } from '@redstake/content';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { parseDisplayName } from '../domain/formInput';
-import { useLazyGetProfileQuery, useUpdateProfileMutation } from '../store/api/profileApi';
+import {
+  useGetProfileQuery,
+  useLazyGetProfileQuery,
+  useUpdateProfileMutation,
+} from '../store/api/profileApi';
 import { useDialogs } from './useDialogs';
 
-/** Returns the flows that set the display name. Each resolves to undefined if it is cancelled. */
+/** Returns the display name, and the flows that set it. A cancelled flow resolves to undefined. */
 export function useDisplayName() {
   const { t } = useTranslation('profile');
   const { promptForText } = useDialogs();
+  const displayName = useSelector((state) => state.settings.displayName);
+  // The subscription keeps the saved name current.
+  useGetProfileQuery();
   const [getProfile] = useLazyGetProfileQuery();
   const [updateProfile] = useUpdateProfileMutation();
 
@@ -26,7 +34,8 @@ export function useDisplayName() {
     });
 
   return {
-    editDisplayName: async () => promptForName(await fetchDisplayName()),
+    displayName,
+    editDisplayName: () => promptForName(displayName ?? ''),
     requireDisplayName: async () => (await fetchDisplayName()) || promptForName(''),
   };
 }

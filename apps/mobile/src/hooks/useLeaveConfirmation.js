@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { isDiscardable } from '../domain/quiz/run';
+import { isDiscardable, isFullyAnswered } from '../domain/quiz/run';
 import { abandonRun } from '../store/progress/runThunks';
 import { useDialogs } from './useDialogs';
 
@@ -29,7 +29,7 @@ export function useLeaveConfirmation(run) {
     });
 
   usePreventRemove(true, async ({ data }) => {
-    const decision = isDiscardable(run) ? 'abandon' : await askUser();
+    const decision = isDiscardable(run) || isFullyAnswered(run) ? 'abandon' : await askUser();
     if (decision) navigation.dispatch(data.action);
     if (decision === 'abandon') dispatch(abandonRun());
   });

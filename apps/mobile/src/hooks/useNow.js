@@ -8,11 +8,11 @@ import { MINUTE_MS } from '../domain/time';
  */
 export function useNow(intervalMs = MINUTE_MS) {
   const { clock, lifecycle } = useServices();
-  const [tickCount, tick] = useReducer((count) => count + 1, 0);
+  const [tickCount, requestRender] = useReducer((count) => count + 1, 0);
 
-  useEffect(() => lifecycle.subscribeToForeground(tick), [lifecycle]);
+  useEffect(() => lifecycle.subscribeToForeground(requestRender), [lifecycle]);
   useEffect(() => {
-    const timeoutId = setTimeout(tick, intervalMs - (clock.now() % intervalMs));
+    const timeoutId = setTimeout(requestRender, intervalMs - (clock.now() % intervalMs));
     return () => clearTimeout(timeoutId);
   }, [clock, intervalMs, tickCount]);
 

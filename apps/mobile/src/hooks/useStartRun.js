@@ -44,9 +44,12 @@ export function useStartRun() {
     dispatch(tickRunTimer());
     const unfinishedRun = selectActiveRun(getState());
     const decision = unfinishedRun ? await resolveUnfinishedRun(unfinishedRun, activity) : 'start';
+    if (!decision) return;
     if (decision === 'replace') dispatch(abandonRun());
-    if (decision)
-      navigation.navigate('Quiz', { runId: dispatch(startRun(activity)) }, { pop: true });
+
+    const runId = dispatch(startRun(activity));
+    if (runId) navigation.navigate('Quiz', { runId }, { pop: true });
+    else showToast('success', t('learn:practice.nothingToReview'));
   });
   return startActivity;
 }

@@ -1,6 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { ENTITLEMENT_CHECK_TIMEOUT_MS } from '../config/timeouts';
 import { isFreeActivity, isPastExpiry, isPremium, NO_ENTITLEMENT } from '../domain/access';
 import { getRemainingQuestionCount } from '../domain/coachQuota';
+import { applyTimeout } from './applyTimeout';
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',
@@ -15,31 +17,44 @@ const { entitlementReceived } = entitlementSlice.actions;
 /** Selects whether the user has premium at `nowMs`. */
 export const selectIsPremium = (state, nowMs) => isPremium(state.entitlement, nowMs);
 
-/** Selects whether the user may start `activity`: a quiz, a `lesson` or a `coach` question. */
-export function selectCanAccess(state, activity, nowMs) {
-  if (selectIsPremium(state, nowMs)) return true;
+function selectIsFree(state, activity, nowMs) {
   if (activity.kind === 'coach') return getRemainingQuestionCount(state.coach.quota, nowMs) > 0;
   return isFreeActivity(activity);
 }
 
+/** Selects whether the user may start `activity`: a quiz, a `lesson` or a `coach` question. */
+export function selectCanAccess(state, activity, nowMs) {
+  return selectIsFree(state, activity, nowMs) || selectIsPremium(state, nowMs);
+}
+
+/** Caches the result of the store's `request`, unless a purchase has completed in the meantime. */
+const cacheEntitlement = (request) => async (dispatch, getState) => {
+  const cachedEntitlement = getState().entitlement;
+  const entitlement = await request;
+  const isOutdated = getState().entitlement !== cachedEntitlement && getState().entitlement.premium;
+  if (!isOutdated) dispatch(entitlementReceived(entitlement));
+};
+
 /** Replaces the cached entitlement with the store's. An unreachable store leaves the cache. */
 export const refreshEntitlement =
   () =>
-  async (dispatch, getState, { billing }) => {
-    const cachedEntitlement = getState().entitlement;
-    const entitlement = await billing.getEntitlement().catch(() => null);
-    // A purchase that completed during the request is newer than this response.
-    if (entitlement && getState().entitlement === cachedEntitlement) {
-      dispatch(entitlementReceived(entitlement));
-    }
-  };
+  (dispatch, getState, { billing }) =>
+    dispatch(cacheEntitlement(billing.getEntitlement())).catch(() => {});
 
-/** Resolves to whether `activity` may start now, asking the store first if the cache has expired. */
+/**
+ * Resolves to whether `activity` may start now. If that depends on an expired cache, it asks the
+ * store first, and treats a slow store as unreachable.
+ */
 export const checkAccess =
   (activity) =>
   async (dispatch, getState, { clock }) => {
-    if (isPastExpiry(getState().entitlement, clock.now())) await dispatch(refreshEntitlement());
-    return selectCanAccess(getState(), activity, clock.now());
+    const nowMs = clock.now();
+    if (!selectIsFree(getState(), activity, nowMs) && isPastExpiry(getState().entitlement, nowMs)) {
+      await applyTimeout(dispatch(refreshEntitlement()), ENTITLEMENT_CHECK_TIMEOUT_MS).catch(
+        () => {},
+      );
+    }
+    return selectCanAccess(getState(), activity, nowMs);
   };
 
 /** Resolves to `purchased`, `pending` or `cancelled`. Rejects if the store fails. */
@@ -55,7 +70,6 @@ export const purchasePlan =
 export const restorePurchases =
   () =>
   async (dispatch, getState, { billing }) => {
-    const entitlement = await billing.restore();
-    dispatch(entitlementReceived(entitlement));
-    return entitlement.premium ? 'restored' : 'nothingToRestore';
+    await dispatch(cacheEntitlement(billing.restore()));
+    return getState().entitlement.premium ? 'restored' : 'nothingToRestore';
   };

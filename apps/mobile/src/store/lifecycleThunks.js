@@ -1,14 +1,15 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
-import { removeUnusedPhotos } from './coach/coachThunks';
+import { reconcilePhotos } from './coach/coachThunks';
 import { deviceChanged, selectIsOnline } from './deviceSlice';
 import { refreshEntitlement } from './entitlementSlice';
-import { tickRunTimer } from './progress/runThunks';
+import { endStaleRun, tickRunTimer } from './progress/runThunks';
 import { flushUploadQueue } from './progress/uploadThunks';
 
-/** Catches up with what changed while the app was closed, suspended or offline. */
+/** Updates the timer, entitlement and uploads after the app was closed, suspended or offline. */
 const synchronizeState = () => (dispatch) => {
   dispatch(tickRunTimer());
-  return Promise.all([dispatch(refreshEntitlement()), dispatch(flushUploadQueue())]);
+  dispatch(refreshEntitlement());
+  dispatch(flushUploadQueue());
 };
 
 /** Reads every stored key that is still unread. Retry calls it after a failed read. */
@@ -16,19 +17,15 @@ export const loadStoredState =
   () =>
   async (dispatch, getState, { persistors }) => {
     await Promise.all(Object.values(persistors).map((persistor) => persistor.load()));
-    await dispatch(synchronizeState());
+    dispatch(endStaleRun());
+    dispatch(synchronizeState());
   };
 
-/** Loads the stored state, then deletes the photos of drafts that were never sent. */
-export const launchApp =
-  () =>
-  async (dispatch, getState, { photos }) => {
-    const [photoFileNames] = await Promise.all([
-      photos.listFileNames().catch(() => []),
-      dispatch(loadStoredState()),
-    ]);
-    if (getState().storage.coach === 'ready') await dispatch(removeUnusedPhotos(photoFileNames));
-  };
+/** Loads the stored state, and matches the photo files with the stored messages. */
+export const launchApp = () => async (dispatch, getState) => {
+  await dispatch(loadStoredState());
+  if (getState().storage.coach === 'ready') await dispatch(reconcilePhotos());
+};
 
 /** Follows the device's foreground and connection events. Returns a function that unsubscribes. */
 export const subscribeToDevice =

@@ -8,10 +8,13 @@ export const settingsSlice = createSlice({
     handedness: 'right',
     playFormat: 'strokePlay',
     language: null,
+    displayName: null,
     ballSearchStartedAtMs: null,
   },
   reducers: {
-    settingsChanged: (state, { payload: changes }) => ({ ...state, ...changes }),
+    settingsChanged(state, { payload: changes }) {
+      Object.assign(state, changes);
+    },
   },
 });
 

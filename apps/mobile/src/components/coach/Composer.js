@@ -44,6 +44,8 @@ export default function Composer({ text, prefill, onChangeText, onPrefill }) {
   function clearDraft() {
     inputRef.current.clear();
     onChangeText('');
+    // iOS restores a non-empty `defaultValue` when the text style changes.
+    if (prefill.text !== '') onPrefill('');
     setPhotoFileName(null);
   }
 

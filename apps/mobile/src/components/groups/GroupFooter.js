@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import Button from '../../design-system/components/Button';
 import ScreenFooter from '../../design-system/components/ScreenFooter';
 import { useNow } from '../../hooks/useNow';
+import { useStartRun } from '../../hooks/useStartRun';
 import { selectIsOnline } from '../../store/deviceSlice';
 import { selectWeeklyAttempt } from '../../store/progress/progressSelectors';
 
@@ -12,6 +13,7 @@ import { selectWeeklyAttempt } from '../../store/progress/progressSelectors';
 export default function GroupFooter() {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
+  const startRun = useStartRun();
   const isOnline = useSelector(selectIsOnline);
   const week = getIsoWeek(useNow());
   const hasPlayed = useSelector((state) => Boolean(selectWeeklyAttempt(state, week)));
@@ -24,7 +26,7 @@ export default function GroupFooter() {
           onPress={() => navigation.navigate('OpponentPicker')}
         />
       ) : (
-        <Button label={t('weekly.play')} onPress={() => navigation.navigate('WeeklyQuiz')} />
+        <Button label={t('weekly.play')} onPress={() => startRun({ kind: 'weekly', week })} />
       )}
     </ScreenFooter>
   );

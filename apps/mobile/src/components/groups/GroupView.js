@@ -21,7 +21,7 @@ import Leaderboard from './Leaderboard';
 const SECTIONS = ['leaderboard', 'members'];
 
 /** A loaded group: its code, leaderboard, members and actions. */
-export default function GroupView({ group, status, refreshControl }) {
+export default function GroupView({ group, queryStatus, refreshControl }) {
   const { t } = useTranslation('groups');
   const userId = useSelector(selectUserId);
   const isOnline = useSelector(selectIsOnline);
@@ -81,7 +81,7 @@ export default function GroupView({ group, status, refreshControl }) {
           header={
             <>
               {header}
-              {status}
+              {queryStatus}
             </>
           }
           refreshControl={refreshControl}
@@ -95,7 +95,7 @@ export default function GroupView({ group, status, refreshControl }) {
 
 GroupView.propTypes = {
   group: groupPropType.isRequired,
-  /** The status of the request that refreshes the member list. */
-  status: PropTypes.node.isRequired,
+  /** The QueryStatus element of the request that refreshes the member list. */
+  queryStatus: PropTypes.element.isRequired,
   refreshControl: PropTypes.element.isRequired,
 };

@@ -30,7 +30,7 @@ export default function PracticeTile({
         {isLocked && <Icon name="lock-closed" size={16} color="textMuted" />}
       </Row>
       <AppText variant="captionStrong">{title}</AppText>
-      <AppText variant="caption" color="textMuted">
+      <AppText variant="small" color="textMuted">
         {subtitle}
       </AppText>
     </Card>

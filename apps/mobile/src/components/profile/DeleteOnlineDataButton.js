@@ -20,8 +20,12 @@ export default function DeleteOnlineDataButton() {
   }
 
   const [confirmDeletion, isDeleting] = useOnlineAction(async () => {
-    const profile = await getProfile().unwrap();
+    const profile = await getProfile()
+      .unwrap()
+      .catch((error) => (error.code === 'INVALID_TOKEN' ? null : Promise.reject(error)));
     if (!profile) {
+      // This still clears the upload queue, which would otherwise create a new profile.
+      await dispatch(deleteOnlineData());
       showToast('success', t('deletion.nothingStored'));
       return;
     }

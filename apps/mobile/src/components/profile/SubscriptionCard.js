@@ -8,7 +8,7 @@ import { useIsPremium } from '../../hooks/useAccess';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 
-/** The plan, trial and expiry, with the way to the paywall or to the store's management page. */
+/** The plan, trial and expiry, with a link to the paywall or to the store's management page. */
 export default function SubscriptionCard() {
   const { t } = useTranslation('premium');
   const navigation = useNavigation();

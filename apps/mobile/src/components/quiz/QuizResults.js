@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import Button from '../../design-system/components/Button';
 import Column from '../../design-system/components/Column';
+import DoubleTapGuard from '../../design-system/components/DoubleTapGuard';
 import ScreenFooter from '../../design-system/components/ScreenFooter';
 import ScreenHeader from '../../design-system/components/ScreenHeader';
 import SectionTitle from '../../design-system/components/SectionTitle';
@@ -69,7 +70,9 @@ export default function QuizResults({ attempt }) {
         )}
       />
       <ScreenFooter>
-        <Button {...getMainAction()} />
+        <DoubleTapGuard>
+          <Button {...getMainAction()} />
+        </DoubleTapGuard>
       </ScreenFooter>
     </>
   );

@@ -38,22 +38,19 @@ export default function SimulationFooter({ run }) {
   }
 
   async function showOverview() {
-    const action = await showDialog({
+    const selection = await showDialog({
       title: t('overview.title'),
       message,
       renderContent: (close) => (
         <>
-          <QuestionGrid run={run} onSelect={(index) => close(questionOpened(index))} />
-          <Button
-            variant="secondary"
-            label={t('submit.action')}
-            onPress={() => close(finishRun())}
-          />
+          <QuestionGrid run={run} onSelect={close} />
+          <Button variant="secondary" label={t('submit.action')} onPress={() => close('submit')} />
           <Button variant="text" label={t('leave.stay')} onPress={close} />
         </>
       ),
     });
-    if (action) dispatch(action);
+    if (selection === 'submit') dispatch(finishRun());
+    else if (selection !== undefined) dispatch(questionOpened(selection));
   }
 
   const forwardAction =

@@ -1,7 +1,6 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { createStyleHook } from '../createStyleHook';
-import { colorRolePropType } from '../propTypes';
 import { spacing, touchTarget } from '../tokens';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -11,7 +10,6 @@ import Touchable from './Touchable';
 export default function ListRow({
   overline,
   title,
-  titleColor = 'text',
   subtitle,
   subtitleLineCount,
   leading,
@@ -35,9 +33,7 @@ export default function ListRow({
             {overline}
           </AppText>
         ) : null}
-        <AppText variant="subheading" color={titleColor}>
-          {title}
-        </AppText>
+        <AppText variant="subheading">{title}</AppText>
         {subtitle ? (
           <AppText variant="caption" color="textMuted" numberOfLines={subtitleLineCount}>
             {subtitle}
@@ -52,7 +48,6 @@ export default function ListRow({
 ListRow.propTypes = {
   overline: PropTypes.string,
   title: PropTypes.node.isRequired,
-  titleColor: colorRolePropType,
   subtitle: PropTypes.node,
   subtitleLineCount: PropTypes.number,
   leading: PropTypes.node,

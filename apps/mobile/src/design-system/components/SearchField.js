@@ -1,7 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { spacing } from '../tokens';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -12,10 +13,24 @@ export default function SearchField({ label, placeholder = label, query, onChang
   const { t } = useTranslation();
   const inputRef = useRef(null);
 
-  const clearQuery = () => {
+  const hasQuery = query !== '';
+
+  const clearQuery = useCallback(() => {
     inputRef.current.clear();
     onChangeQuery('');
-  };
+  }, [onChangeQuery]);
+
+  // Android Back leaves the results before it leaves the screen.
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasQuery || Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        clearQuery();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [hasQuery, clearQuery]),
+  );
 
   return (
     <InputBox
@@ -30,7 +45,7 @@ export default function SearchField({ label, placeholder = label, query, onChang
       style={styles.field}
       leading={<Icon name="search" color="textMuted" />}
       trailing={
-        query !== '' && (
+        hasQuery && (
           <IconButton
             icon="close-circle"
             color="textMuted"

@@ -21,7 +21,7 @@ import { createTimer } from './examTimer';
 
 const PRACTICE_PASS_MARK = 80;
 
-/** @returns {Activity} The activity that sits the exam `examId`. */
+/** @returns {Activity} The activity that starts the exam `examId`. */
 export function getExamActivity(examId) {
   const { kind, moduleIndex } = getExam(examId);
   return { kind, examId, moduleIndex };
@@ -57,6 +57,11 @@ export function countUnanswered(run) {
 /** Returns whether `run` is a quiz with no answers yet, which can be discarded without asking. */
 export function isDiscardable(run) {
   return !run.examId && countUnanswered(run) === run.answers.length;
+}
+
+/** Returns whether `run` has revealed all its answers, so that only its results remain. */
+export function isFullyAnswered(run) {
+  return !hasDeferredFeedback(run) && countUnanswered(run) === 0;
 }
 
 /** Returns the stored choice indexes of the current question, in display order. */

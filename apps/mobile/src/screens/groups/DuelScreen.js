@@ -31,7 +31,8 @@ export default function DuelScreen() {
     { duelId },
     { pollingInterval: useIsFocused() ? POLLING_INTERVAL_MS : 0 },
   );
-  const duel = query.currentData;
+  const isDuelNotFound = ['DUEL_NOT_FOUND', 'INVALID_TOKEN'].includes(query.error?.code);
+  const duel = isDuelNotFound ? undefined : query.currentData;
   const { status, ownScore } = duel ? describeDuel(duel, userId) : {};
   const hasLocalAttempt = useSelector((state) => Boolean(selectWeeklyAttempt(state, duel?.week)));
   const needsAttempt = ownScore === null && !hasLocalAttempt;

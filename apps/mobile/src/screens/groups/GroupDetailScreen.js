@@ -23,13 +23,17 @@ export default function GroupDetailScreen() {
   const query = useGetGroupQuery({ groupId });
   // Subscribing here loads the leaderboard alongside the group instead of after it.
   useGetLeaderboardQuery({ groupId, week: getIsoWeek(useNow()) });
-  const isGone = query.error?.code === 'GROUP_NOT_FOUND';
-  const status = <QueryStatus query={query} />;
+  const isGroupNotFound = ['GROUP_NOT_FOUND', 'INVALID_TOKEN'].includes(query.error?.code);
+  const queryStatus = <QueryStatus query={query} />;
 
-  if (query.currentData && !isGone) {
+  if (query.currentData && !isGroupNotFound) {
     return (
       <Screen>
-        <GroupView group={query.currentData} status={status} refreshControl={refreshControl} />
+        <GroupView
+          group={query.currentData}
+          queryStatus={queryStatus}
+          refreshControl={refreshControl}
+        />
       </Screen>
     );
   }
@@ -38,7 +42,7 @@ export default function GroupDetailScreen() {
       <ScreenHeader title={t('group')} />
       <ScreenBody refreshControl={refreshControl}>
         <OfflineBanner />
-        {isGone ? (
+        {isGroupNotFound ? (
           <EmptyState
             picture={<Illustration id="empty-fairway" />}
             title={t('goneTitle')}
@@ -46,7 +50,7 @@ export default function GroupDetailScreen() {
             action={{ label: t('common:actions.ok'), onPress: goBack }}
           />
         ) : (
-          status
+          queryStatus
         )}
       </ScreenBody>
     </Screen>

@@ -19,8 +19,6 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useStartRun } from '../../hooks/useStartRun';
 import { selectActiveRun, selectWeeklyAttempt } from '../../store/progress/progressSelectors';
 
-const total = WEEKLY_QUESTION_COUNT;
-
 /** This week's quiz, which also plays offline, and the user's duels. */
 export default function WeeklyQuizScreen() {
   const { t } = useTranslation('groups');
@@ -43,9 +41,9 @@ export default function WeeklyQuizScreen() {
             title={t('weekly.played')}
             trailing={
               <ProgressRing
-                fraction={attempt.score / total}
-                text={`${attempt.score}/${total}`}
-                label={t('quiz:score', { score: attempt.score, total })}
+                fraction={attempt.score / WEEKLY_QUESTION_COUNT}
+                text={`${attempt.score}/${WEEKLY_QUESTION_COUNT}`}
+                label={t('quiz:score', { score: attempt.score, total: WEEKLY_QUESTION_COUNT })}
               />
             }
             action={{
@@ -68,7 +66,7 @@ export default function WeeklyQuizScreen() {
           <ListRow
             leading={<Tag icon="podium" />}
             title={t('weekly.leaderboards')}
-            onPress={() => navigation.navigate('Groups')}
+            onPress={() => navigation.navigate('Groups', undefined, { pop: true })}
           />
         </ListGroup>
         <DuelList week={week} />

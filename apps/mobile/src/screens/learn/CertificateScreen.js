@@ -10,7 +10,7 @@ import ScreenBody from '../../design-system/components/ScreenBody';
 import ScreenFooter from '../../design-system/components/ScreenFooter';
 import ScreenHeader from '../../design-system/components/ScreenHeader';
 import { useCertificateSharing } from '../../hooks/useCertificateSharing';
-import { useGetProfileQuery } from '../../store/api/profileApi';
+import { useDisplayName } from '../../hooks/useDisplayName';
 import { selectIsOnline } from '../../store/deviceSlice';
 
 /** The certificate of the exam `examId`, with the actions for its public page. */
@@ -19,7 +19,7 @@ export default function CertificateScreen() {
   const { examId } = useRoute().params;
   const certificate = useSelector((state) => state.progress.certificates[examId]);
   const isOnline = useSelector(selectIsOnline);
-  const { data: profile } = useGetProfileQuery();
+  const { displayName } = useDisplayName();
   const { sharePage, isSharing, unpublishPage, isUnpublishing } =
     useCertificateSharing(certificate);
   return (
@@ -27,7 +27,7 @@ export default function CertificateScreen() {
       <ScreenHeader title={t('certificate.title')} />
       <ScreenBody hasFooter>
         <OfflineBanner />
-        <CertificateCard certificate={certificate} holderName={profile?.displayName} />
+        <CertificateCard certificate={certificate} holderName={displayName} />
         <AppText variant="caption" color="textMuted" isCentered>
           {t('certificate.disclaimer')}
         </AppText>

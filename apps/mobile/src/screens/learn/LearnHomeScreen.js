@@ -17,7 +17,7 @@ import SectionTitle from '../../design-system/components/SectionTitle';
 import { useContent } from '../../hooks/useContent';
 import Column from '../../design-system/components/Column';
 
-/** The course, the practice modes and the way into the weekly quiz and groups. */
+/** The course, the practice modes and links to the weekly quiz and groups. */
 export default function LearnHomeScreen() {
   const { t } = useTranslation('learn');
   const navigation = useNavigation();

@@ -8,6 +8,7 @@ import { useServices } from '../../context/ServicesContext';
 import AppText from '../../design-system/components/AppText';
 import Button from '../../design-system/components/Button';
 import Column from '../../design-system/components/Column';
+import DoubleTapGuard from '../../design-system/components/DoubleTapGuard';
 import IconButton from '../../design-system/components/IconButton';
 import ProgressBar from '../../design-system/components/ProgressBar';
 import Row from '../../design-system/components/Row';
@@ -67,11 +68,17 @@ export default function LessonScreen() {
             isDisabled={pageIndex === 0}
             onPress={() => openPage(pageIndex - 1)}
           />
-          <Button
-            label={t(isLastPage ? 'lesson.finish' : 'common:actions.next')}
-            onPress={isLastPage ? goBack : () => openPage(pageIndex + 1)}
-            style={layoutStyles.fill}
-          />
+          {isLastPage ? (
+            <DoubleTapGuard style={layoutStyles.fill}>
+              <Button label={t('lesson.finish')} onPress={goBack} />
+            </DoubleTapGuard>
+          ) : (
+            <Button
+              label={t('common:actions.next')}
+              onPress={() => openPage(pageIndex + 1)}
+              style={layoutStyles.fill}
+            />
+          )}
         </Row>
       </ScreenFooter>
     </Screen>

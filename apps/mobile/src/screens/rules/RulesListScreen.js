@@ -11,7 +11,7 @@ import Tag from '../../design-system/components/Tag';
 import { groupIntoSections } from '../../domain/collections';
 import { useContent } from '../../hooks/useContent';
 
-/** The 25 rules by subject, with search and the way into the glossary. */
+/** The 25 rules by subject, with search and a link to the glossary. */
 export default function RulesListScreen() {
   const { t } = useTranslation('rules');
   const navigation = useNavigation();

@@ -37,7 +37,7 @@ export function createHttpApi({ serverUrl, getExtraHeaders = () => ({}) }) {
    * A captive portal answers any request with 200, so a response counts only if its body has
    * `expectedField` or, without one, if its status is 204.
    */
-  async function send(token, method, url, { expectedField, headers, ...config } = {}) {
+  async function sendRequest(token, method, url, { expectedField, headers, ...config } = {}) {
     const authorization = token ? { Authorization: `Bearer ${token}` } : {};
     const { status, data } = await client
       .request({
@@ -58,72 +58,78 @@ export function createHttpApi({ serverUrl, getExtraHeaders = () => ({}) }) {
 
   return {
     /** @returns {Promise<Schemas['Identity']>} */
-    signUp: () => send(null, 'POST', '/users', { expectedField: 'token' }),
+    signUp: () => sendRequest(null, 'POST', '/users', { expectedField: 'token' }),
     /** @returns {Promise<Schemas['Profile']>} */
-    getProfile: (token) => send(token, 'GET', '/me', { expectedField: 'userId' }),
+    getProfile: (token) => sendRequest(token, 'GET', '/me', { expectedField: 'userId' }),
     /** @returns {Promise<Schemas['Profile']>} */
-    updateProfile: (token, data) => send(token, 'PATCH', '/me', { data, expectedField: 'userId' }),
-    deleteProfile: (token) => send(token, 'DELETE', '/me'),
+    updateProfile: (token, data) =>
+      sendRequest(token, 'PATCH', '/me', { data, expectedField: 'userId' }),
+    deleteProfile: (token) => sendRequest(token, 'DELETE', '/me'),
     /** @returns {Promise<Schemas['Entitlement']>} */
     updateEntitlement: (token, data) =>
-      send(token, 'PUT', '/me/entitlement', { data, expectedField: 'premium' }),
+      sendRequest(token, 'PUT', '/me/entitlement', { data, expectedField: 'premium' }),
 
     /** @returns {Promise<Schemas['GroupList']>} */
-    listGroups: (token) => send(token, 'GET', '/groups', { expectedField: 'groups' }),
+    listGroups: (token) => sendRequest(token, 'GET', '/groups', { expectedField: 'groups' }),
     /** @returns {Promise<Schemas['Group']>} */
     createGroup: (token, data) =>
-      send(token, 'POST', '/groups', { data, expectedField: 'members' }),
+      sendRequest(token, 'POST', '/groups', { data, expectedField: 'members' }),
     /** @returns {Promise<Schemas['Group']>} */
     joinGroup: (token, data) =>
-      send(token, 'POST', '/memberships', { data, expectedField: 'members' }),
+      sendRequest(token, 'POST', '/memberships', { data, expectedField: 'members' }),
     /** @returns {Promise<Schemas['Group']>} */
     getGroup: (token, { groupId }) =>
-      send(token, 'GET', `/groups/${groupId}`, { expectedField: 'members' }),
+      sendRequest(token, 'GET', `/groups/${groupId}`, { expectedField: 'members' }),
     /** @returns {Promise<Schemas['Group']>} */
     renameGroup: (token, { groupId, name }) =>
-      send(token, 'PATCH', `/groups/${groupId}`, { data: { name }, expectedField: 'members' }),
+      sendRequest(token, 'PATCH', `/groups/${groupId}`, {
+        data: { name },
+        expectedField: 'members',
+      }),
     /** @returns {Promise<Schemas['Group']>} */
     regenerateGroupCode: (token, { groupId }) =>
-      send(token, 'POST', `/groups/${groupId}/code`, { expectedField: 'members' }),
-    deleteGroup: (token, { groupId }) => send(token, 'DELETE', `/groups/${groupId}`),
-    leaveGroup: (token, { groupId }) => send(token, 'DELETE', `/groups/${groupId}/membership`),
+      sendRequest(token, 'POST', `/groups/${groupId}/code`, { expectedField: 'members' }),
+    deleteGroup: (token, { groupId }) => sendRequest(token, 'DELETE', `/groups/${groupId}`),
+    leaveGroup: (token, { groupId }) =>
+      sendRequest(token, 'DELETE', `/groups/${groupId}/membership`),
     removeMember: (token, { groupId, userId }) =>
-      send(token, 'DELETE', `/groups/${groupId}/members/${userId}`),
+      sendRequest(token, 'DELETE', `/groups/${groupId}/members/${userId}`),
 
     /** @returns {Promise<Schemas['Leaderboard']>} */
     getLeaderboard: (token, { groupId, week }) =>
-      send(token, 'GET', `/groups/${groupId}/leaderboard`, {
+      sendRequest(token, 'GET', `/groups/${groupId}/leaderboard`, {
         params: { week },
         expectedField: 'rows',
       }),
     /** @returns {Promise<Schemas['WeeklyAttempt']>} */
     submitWeekly: (token, data) =>
-      send(token, 'POST', '/weekly-attempts', { data, expectedField: 'score' }),
+      sendRequest(token, 'POST', '/weekly-attempts', { data, expectedField: 'score' }),
 
     /** @returns {Promise<Schemas['OpponentList']>} */
-    listOpponents: (token) => send(token, 'GET', '/opponents', { expectedField: 'opponents' }),
+    listOpponents: (token) =>
+      sendRequest(token, 'GET', '/opponents', { expectedField: 'opponents' }),
     /** @returns {Promise<Schemas['DuelList']>} */
-    listDuels: (token) => send(token, 'GET', '/duels', { expectedField: 'duels' }),
+    listDuels: (token) => sendRequest(token, 'GET', '/duels', { expectedField: 'duels' }),
     /** @returns {Promise<Schemas['Duel']>} */
     createDuel: (token, data) =>
-      send(token, 'POST', '/duels', { data, expectedField: 'challengerId' }),
+      sendRequest(token, 'POST', '/duels', { data, expectedField: 'challengerId' }),
     /** @returns {Promise<Schemas['Duel']>} */
     getDuel: (token, { duelId }) =>
-      send(token, 'GET', `/duels/${duelId}`, { expectedField: 'challengerId' }),
+      sendRequest(token, 'GET', `/duels/${duelId}`, { expectedField: 'challengerId' }),
     /** @returns {Promise<Schemas['Duel']>} */
     acceptDuel: (token, { duelId }) =>
-      send(token, 'POST', `/duels/${duelId}/accept`, { expectedField: 'challengerId' }),
+      sendRequest(token, 'POST', `/duels/${duelId}/accept`, { expectedField: 'challengerId' }),
 
     /** @returns {Promise<Schemas['PublishedCertificate']>} */
     publishCertificate: (token, data) =>
-      send(token, 'POST', '/certificates', { data, expectedField: 'publicSlug' }),
-    unpublishCertificate: (token, { id }) => send(token, 'DELETE', `/certificates/${id}`),
+      sendRequest(token, 'POST', '/certificates', { data, expectedField: 'publicSlug' }),
+    unpublishCertificate: (token, { id }) => sendRequest(token, 'DELETE', `/certificates/${id}`),
     /** @param {Schemas['CreateReportRequest']} data */
-    createReport: (token, data) => send(token, 'POST', '/reports', { data }),
+    createReport: (token, data) => sendRequest(token, 'POST', '/reports', { data }),
 
     /** @returns {Promise<Schemas['CoachReply']>} */
     askCoach: (token, question) =>
-      send(token, 'POST', '/coach', {
+      sendRequest(token, 'POST', '/coach', {
         data: createCoachForm(question),
         // Android rejects form data that carries axios's default URL-encoded content type.
         headers: { 'Content-Type': 'multipart/form-data' },

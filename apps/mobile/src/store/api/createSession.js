@@ -1,6 +1,7 @@
 import { ApiError } from '../../domain/ApiError';
 import { selectIsOnline } from '../deviceSlice';
 import { identityCleared, identityLoaded } from '../identitySlice';
+import { baseApi } from './baseApi';
 
 function throwStorageError(error) {
   throw new ApiError('IDENTITY_STORAGE_FAILED', `identityStorage failed: ${error.message}`);
@@ -29,7 +30,12 @@ export function createSession({ store, api, identityStorage }) {
   const loadIdentity = sharePendingPromise(async () => {
     if (identity) return identity;
     const storedIdentity = await identityStorage.read().catch(throwStorageError);
-    if (storedIdentity) setIdentity(storedIdentity);
+    if (storedIdentity) {
+      setIdentity(storedIdentity);
+    } else {
+      // An Android backup restores the certificate slugs, but not the identity that owns them.
+      store.dispatch(identityCleared());
+    }
     return identity;
   });
 
@@ -46,6 +52,7 @@ export function createSession({ store, api, identityStorage }) {
     await identityStorage.clear().catch(throwStorageError);
     identity = null;
     store.dispatch(identityCleared());
+    store.dispatch(baseApi.util.invalidateTags(['Profile', 'Groups', 'Duels']));
   }
 
   /** Calls the API method `operation`, signing up first if the device has no identity. */

@@ -1,6 +1,12 @@
 import { onlineDataDeleted } from '../identitySlice';
 import { publicSlugChanged } from '../progress/progressSlice';
+import { settingsChanged } from '../settingsSlice';
 import { baseApi, createQuery, dispatchOnSuccess } from './baseApi';
+
+// The saved copy lets Profile and certificates show the name offline.
+const saveDisplayName = dispatchOnSuccess((profile) =>
+  settingsChanged({ displayName: profile?.displayName ?? null }),
+);
 
 export const {
   useGetProfileQuery,
@@ -13,10 +19,12 @@ export const {
   endpoints: (builder) => ({
     getProfile: builder.query({
       query: createQuery('getProfile', null),
+      onQueryStarted: saveDisplayName,
       providesTags: ['Profile'],
     }),
     updateProfile: builder.mutation({
       query: createQuery('updateProfile'),
+      onQueryStarted: saveDisplayName,
       invalidatesTags: ['Profile', 'Groups', 'Duels'],
     }),
     publishCertificate: builder.mutation({
@@ -26,7 +34,7 @@ export const {
       ),
     }),
     unpublishCertificate: builder.mutation({
-      query: createQuery('unpublishCertificate', null),
+      query: createQuery('unpublishCertificate'),
       onQueryStarted: dispatchOnSuccess((data, { examId }) =>
         publicSlugChanged({ examId, publicSlug: null }),
       ),
@@ -48,7 +56,7 @@ export const deleteOnlineData =
   () =>
   async (dispatch, getState, { session }) => {
     try {
-      await session.request('deleteProfile');
+      if (await session.hasIdentity()) await session.request('deleteProfile');
     } catch (error) {
       // INVALID_TOKEN means that an earlier request, whose response was lost, deleted the profile.
       if (error.code !== 'INVALID_TOKEN') throw error;

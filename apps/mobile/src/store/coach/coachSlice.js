@@ -39,6 +39,11 @@ export const coachSlice = createSlice({
     replyReported(state, { payload: messageId }) {
       updateMessage(state, messageId, { isReported: true });
     },
+    photoFilesListed(state, { payload: fileNames }) {
+      state.messages
+        .filter(({ photoFileName }) => photoFileName && !fileNames.includes(photoFileName))
+        .forEach(({ id }) => updateMessage(state, id, { photoFileName: null }));
+    },
     quotaConsumed(state, { payload: nowMs }) {
       state.quota = consumeQuota(state.quota, nowMs);
     },
@@ -66,6 +71,7 @@ export const {
   questionFailed,
   replyReceived,
   replyReported,
+  photoFilesListed,
   quotaConsumed,
   historyCleared,
 } = coachSlice.actions;

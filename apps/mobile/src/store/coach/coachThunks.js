@@ -2,6 +2,7 @@ import { getLocalDate, toIsoString } from '../../domain/time';
 import { selectIsPremium } from '../entitlementSlice';
 import {
   historyCleared,
+  photoFilesListed,
   questionAdded,
   questionFailed,
   questionRetried,
@@ -14,7 +15,7 @@ import {
 import { requestReply } from './requestReply';
 
 /** After these failures the server may hold a reply that it has already charged for. */
-const LOST_REPLY_ERROR_CODES = ['TIMEOUT', 'INTERRUPTED'];
+const LOST_REPLY_ERROR_CODES = ['TIMEOUT', 'NETWORK_ERROR', 'INTERRUPTED'];
 
 function selectPhotoFileNames(state) {
   return selectMessages(state).flatMap(({ photoFileName }) => photoFileName ?? []);
@@ -33,6 +34,16 @@ export const removeUnusedPhotos =
     );
   };
 
+/** Deletes the photos of unsent drafts, and detaches those that a backup did not restore. */
+export const reconcilePhotos =
+  () =>
+  async (dispatch, getState, { photos }) => {
+    const fileNames = await photos.listFileNames().catch(() => null);
+    if (!fileNames) return;
+    dispatch(photoFilesListed(fileNames));
+    await dispatch(removeUnusedPhotos(fileNames));
+  };
+
 /** Dispatches `action`, then deletes the photos of the messages that it removed. */
 const changeHistory = (action) => (dispatch, getState) => {
   const fileNames = selectPhotoFileNames(getState());
@@ -44,9 +55,10 @@ const changeHistory = (action) => (dispatch, getState) => {
 const deliverQuestion =
   (question, { isCharged }) =>
   async (dispatch, getState, { clock, random }) => {
+    // The server charges the day on which the request starts.
+    const sentAtMs = clock.now();
     try {
       const { answer, ruleRefs } = await dispatch(requestReply(question));
-      const nowMs = clock.now();
       const reply = {
         id: random.createUuid(),
         role: 'coach',
@@ -54,13 +66,13 @@ const deliverQuestion =
         text: answer,
         ruleRefs,
         status: 'done',
-        createdAt: toIsoString(nowMs),
+        createdAt: toIsoString(clock.now()),
       };
       dispatch(changeHistory(replyReceived(reply)));
-      if (isCharged && !selectIsPremium(getState(), nowMs)) dispatch(quotaConsumed(nowMs));
+      if (isCharged && !selectIsPremium(getState(), sentAtMs)) dispatch(quotaConsumed(sentAtMs));
       return { answer };
     } catch ({ code: errorCode = 'INTERNAL_ERROR' }) {
-      if (errorCode === 'COACH_QUOTA_EXCEEDED') dispatch(quotaConsumed(clock.now()));
+      if (errorCode === 'COACH_QUOTA_EXCEEDED') dispatch(quotaConsumed(sentAtMs));
       dispatch(questionFailed({ messageId: question.id, errorCode }));
       return { errorCode };
     }

@@ -1,6 +1,7 @@
 import { ApiError } from '../../domain/ApiError';
 import { getUtcOffsetMinutes } from '../../domain/time';
 import { COACH_TIMEOUT_MS } from '../../config/timeouts';
+import { applyTimeout } from '../applyTimeout';
 import { selectIsPremium } from '../entitlementSlice';
 import { receiptVerified } from '../identitySlice';
 import { selectLanguage, selectPlayFormat } from '../settingsSlice';
@@ -52,14 +53,8 @@ const askAsPremium =
 /** Resolves to the reply for `message`. The timeout also covers sign-up and the receipt upload. */
 export const requestReply =
   (message) =>
-  (dispatch, getState, { clock }) =>
-    new Promise((resolve, reject) => {
-      const timeoutId = setTimeout(
-        () => reject(new ApiError('TIMEOUT', `no reply within timeoutMs=${COACH_TIMEOUT_MS}`)),
-        COACH_TIMEOUT_MS,
-      );
-      const isPremium = selectIsPremium(getState(), clock.now());
-      dispatch(isPremium ? askAsPremium(message, { isResend: false }) : askCoach(message))
-        .then(resolve, reject)
-        .finally(() => clearTimeout(timeoutId));
-    });
+  (dispatch, getState, { clock }) => {
+    const isPremium = selectIsPremium(getState(), clock.now());
+    const request = isPremium ? askAsPremium(message, { isResend: false }) : askCoach(message);
+    return applyTimeout(dispatch(request), COACH_TIMEOUT_MS);
+  };

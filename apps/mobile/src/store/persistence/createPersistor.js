@@ -8,7 +8,7 @@ const WRITE_RETRY_DELAY_MS = 5 * SECOND_MS;
 /** Replaces the slice `key` with its stored `data`. The root reducer handles it. */
 export const sliceRestored = createAction('storage/sliceRestored');
 
-/** Keeps the slice `key` of `store` and the storage entry of the same name in step. */
+/** Synchronises the slice `key` of `store` with the storage entry of the same name. */
 export function createPersistor(key, { store, storage, clock }) {
   const migrations = MIGRATIONS_BY_KEY[key];
   const defaults = store.getState()[key];

@@ -91,11 +91,12 @@ export const progressSlice = createSlice({
     // The server keeps a user's first upload of a week, which can predate a reinstall.
     uploadStored(state, { payload: { week, answers, finishedAt } }) {
       delete state.uploadQueue[week];
-      state.weeklyAttempts = state.weeklyAttempts.map((attempt) =>
+      const applyStoredAnswers = (attempt) =>
         attempt.week === week
           ? createAttempt({ ...attempt, answers }, Date.parse(finishedAt))
-          : attempt,
-      );
+          : attempt;
+      state.weeklyAttempts = state.weeklyAttempts.map(applyStoredAnswers);
+      state.attempts = state.attempts.map(applyStoredAnswers);
     },
     uploadRejected(state, { payload: week }) {
       delete state.uploadQueue[week];

@@ -1,4 +1,5 @@
-import { createRun, isDiscardable } from '../../domain/quiz/run';
+import { getIsoWeek } from '@redstake/content';
+import { createRun, isDiscardable, isFullyAnswered } from '../../domain/quiz/run';
 import { selectActiveRun, selectDueQuestionIds, selectWeeklyAttempt } from './progressSelectors';
 import {
   questionAnswered,
@@ -11,7 +12,8 @@ import { flushUploadQueue } from './uploadThunks';
 
 /**
  * Starts `activity` and returns the id of its run. If a run is unfinished, or `activity.week` has
- * been played, nothing starts and the id of that run or attempt is returned.
+ * been played, nothing starts and the id of that run or attempt is returned. A review with no
+ * question due returns null.
  */
 export const startRun =
   (activity) =>
@@ -26,6 +28,7 @@ export const startRun =
       nowMs,
       dueQuestionIds: selectDueQuestionIds(getState(), nowMs),
     });
+    if (run.questionIds.length === 0) return null;
     dispatch(runStarted(run));
     return run.id;
   };
@@ -39,11 +42,24 @@ export const finishRun =
     if (run?.week) dispatch(flushUploadQueue());
   };
 
-/** Ends the active run early. A weekly run has revealed answers, so it is scored, not discarded. */
+/**
+ * Ends the active run. It is scored if it is fully answered, or if it is a weekly quiz that has
+ * revealed an answer. Any other run is discarded.
+ */
 export const abandonRun = () => (dispatch, getState) => {
   const run = selectActiveRun(getState());
-  dispatch(run?.week && !isDiscardable(run) ? finishRun() : runDiscarded());
+  if (!run) return;
+  const isScored = isFullyAnswered(run) || (run.week && !isDiscardable(run));
+  dispatch(isScored ? finishRun() : runDiscarded());
 };
+
+/** Ends a run that the user left fully answered, or whose week is over. */
+export const endStaleRun =
+  () =>
+  (dispatch, getState, { clock }) => {
+    const run = selectActiveRun(getState());
+    if (run && (isFullyAnswered(run) || run.week < getIsoWeek(clock.now()))) dispatch(abandonRun());
+  };
 
 /** Advances the active run's timer, if it has one, and submits the run at 0. */
 export const tickRunTimer =
