@@ -21,6 +21,9 @@ const RETRYABLE_SQLSTATE_PREFIXES = [
   '57', // shutdown, start-up or statement timeout
 ];
 
+const DEADLOCK_SQLSTATE = '40P01';
+const DEADLOCK_ATTEMPT_LIMIT = 3;
+
 function isRetryable(error) {
   // pg reports socket failures and client-side timeouts as plain errors.
   if (!(error instanceof pg.DatabaseError)) return true;
@@ -38,6 +41,18 @@ function createQueryable(client) {
     return rows;
   }
   return { query, queryRow: async (sql, values) => (await query(sql, values))[0] };
+}
+
+// A cascading delete locks a parent row before its children, and a foreign key check locks it after
+// them. PostgreSQL rolls back one side of the resulting deadlock, so `operation` is safe to repeat.
+async function retryOnDeadlock(operation, attemptNumber = 1) {
+  try {
+    return await operation();
+  } catch (error) {
+    const isDeadlock = error.cause?.code === DEADLOCK_SQLSTATE;
+    if (!isDeadlock || attemptNumber === DEADLOCK_ATTEMPT_LIMIT) throw error;
+    return retryOnDeadlock(operation, attemptNumber + 1);
+  }
 }
 
 /** Returns a connection pool that replaces lost connections. */
@@ -58,7 +73,8 @@ export function createPool(config, logger) {
 }
 
 /**
- * Wraps `pool` so that every retryable failure rejects with SERVICE_UNAVAILABLE.
+ * Wraps `pool` so that every retryable failure rejects with SERVICE_UNAVAILABLE. A deadlock is
+ * retried first, so the `callback` of a transaction must have no effect outside the database.
  * @returns {Database}
  */
 export function createDatabase(pool) {
@@ -80,5 +96,11 @@ export function createDatabase(pool) {
       throw error;
     }
   }
-  return { ...createQueryable(pool), runInTransaction };
+
+  const { query, queryRow } = createQueryable(pool);
+  return {
+    query: (sql, values) => retryOnDeadlock(() => query(sql, values)),
+    queryRow: (sql, values) => retryOnDeadlock(() => queryRow(sql, values)),
+    runInTransaction: (callback) => retryOnDeadlock(() => runInTransaction(callback)),
+  };
 }
