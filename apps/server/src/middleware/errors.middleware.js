@@ -1,13 +1,15 @@
 import { ApiError } from '../lib/errors.js';
 import { renderErrorPage } from '../lib/pages.js';
 
-// Express, its body parser and the OpenAPI validator report client errors by status.
+// Express, its middleware and the OpenAPI validator report client errors by status.
 const ERROR_CODE_BY_STATUS = {
   400: 'INVALID_REQUEST',
   404: 'NOT_FOUND',
   405: 'METHOD_NOT_ALLOWED',
+  412: 'INVALID_REQUEST',
   413: 'PAYLOAD_TOO_LARGE',
   415: 'UNSUPPORTED_MEDIA_TYPE',
+  416: 'INVALID_REQUEST',
 };
 
 function convertToApiError(error) {
@@ -33,6 +35,8 @@ export function handleError(error, request, response, next) {
   response.locals.errorCode = code;
   if (status >= 500) response.err = error;
   if (status === 401) response.set('WWW-Authenticate', 'Bearer');
+  // express.static sets an asset's headers before it rejects a Range or an If-Match header.
+  response.set('Cache-Control', 'no-store').removeHeader('Content-Type');
 
   const hasErrorPage = code === 'NOT_FOUND' || status >= 500;
   if (hasErrorPage && request.accepts(['json', 'html']) === 'html') {

@@ -51,3 +51,18 @@ describe('an unknown path', () => {
     expect(getOutcome(await agent.get('/unknown'))).toBe('404 NOT_FOUND');
   });
 });
+
+describe.each([
+  ['Range', 'bytes=999999-'],
+  ['If-Match', '"outdated"'],
+])('an asset request with the unsatisfiable header %s', (headerName, headerValue) => {
+  const requestAsset = () => agent.get('/assets/base.css').set(headerName, headerValue);
+
+  it('is a client error', async () => {
+    expect(getOutcome(await requestAsset())).toBe('400 INVALID_REQUEST');
+  });
+
+  it('gets a response that no cache stores in place of the asset', async () => {
+    expect((await requestAsset()).headers['cache-control']).toBe('no-store');
+  });
+});
