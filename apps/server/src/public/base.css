@@ -60,6 +60,15 @@ body {
   overflow-wrap: anywhere;
 }
 
+/* By default, a line of Korean or Japanese can break inside a word. */
+:lang(ko) {
+  word-break: keep-all;
+}
+
+:lang(ja):is(h1, h2, footer, .card) {
+  word-break: auto-phrase;
+}
+
 h1,
 h2 {
   font-weight: 800;

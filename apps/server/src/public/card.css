@@ -54,6 +54,8 @@ dl {
 }
 
 dl div {
+  display: grid;
+  align-content: space-between;
   flex: 1 1 7rem;
   padding: 0.75rem;
   border-radius: 0.875rem;
