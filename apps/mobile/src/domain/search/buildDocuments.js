@@ -1,7 +1,7 @@
 const MAX_RULE_REF_COUNT = 2;
 
 // A Caddie case gives the ruling directly, so it precedes an equally good match of another type.
-const PRIORS = { commonCase: 1.06, case: 1, subRule: 0.88, rule: 0.8, term: 0.84 };
+const PRIORS = { commonCase: 1.06, case: 1, subRule: 0.88, rule: 0.7, term: 0.84 };
 // A situation lists its most frequent case first.
 const FIRST_CASE_BOOST = 1.04;
 

@@ -21,9 +21,11 @@ function matchField(index, forms, { text, offsets, documentIndexes }) {
   return Array.from(matchesByPassage.values());
 }
 
+/** The square root stops one rare but incidental word from outweighing the rest of a question. */
 function computeIdf(documentCount, { title, keywords, body }) {
   const subjectCount = new Set(title.concat(keywords).map((match) => match.documentIndex)).size;
-  return Math.log(1 + documentCount / (2 + subjectCount + BODY_FREQUENCY_WEIGHT * body.length));
+  const frequency = 2 + subjectCount + BODY_FREQUENCY_WEIGHT * body.length;
+  return Math.sqrt(Math.log(1 + documentCount / frequency));
 }
 
 /**

@@ -3,15 +3,15 @@ import { matchConcept } from './matchConcept';
 // A match scores `base`, plus `coverage` by how much of its passage the query covers, plus
 // `adjacency` if it follows the previous concept. "ball" alone thus scores little on "wrong ball".
 const FIELD_WEIGHTS = {
-  title: { base: 0.45, coverage: 1, adjacency: 0.15, lengthDecay: 0 },
-  keywords: { base: 0.45, coverage: 0.8, adjacency: 0.15, lengthDecay: 0 },
+  title: { base: 0.45, coverage: 1, adjacency: 0.25, lengthDecay: 0 },
+  keywords: { base: 0.25, coverage: 1, adjacency: 0.25, lengthDecay: 0 },
   body: { base: 0.5, coverage: 0, adjacency: 0.35, lengthDecay: 1 / 1200 },
 };
 // The most that a concept's other matches in a document can add to its best match.
-const MAX_REPETITION_BONUS = 0.6;
+const MAX_REPETITION_BONUS = 0.5;
 const MAX_ADJACENT_GAP = 8;
 // A long question spreads its words over the entries of one rule section, so they share evidence.
-const SECTION_WEIGHT = 0.5;
+const SECTION_WEIGHT = 0.8;
 const QUERY_COVERAGE_EXPONENT = 0.5;
 
 function measureCoveredLengths(field, matchLists) {
