@@ -3,7 +3,8 @@ import { getRuleSection } from './getRuleSection';
 import { normalizeText } from './normalizeText';
 import { compileVocabulary } from './vocabulary';
 
-const DOCUMENT_SEPARATOR = '\f';
+/** Separates the documents in the text of a field. */
+export const DOCUMENT_SEPARATOR = '\f';
 
 const indexByContent = new WeakMap();
 
@@ -49,6 +50,7 @@ function buildSearchIndex(content) {
     queryCache: new Map(),
     wordCache: new Map(),
     matchCache: new Map(),
+    highlightCache: new Map(),
   };
 }
 

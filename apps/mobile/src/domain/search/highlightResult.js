@@ -1,4 +1,5 @@
 import { findOccurrences } from './findOccurrences';
+import { getCached } from './getCached';
 import { getSearchIndex } from './getSearchIndex';
 import { matchConcept } from './matchConcept';
 import { normalizeText } from './normalizeText';
@@ -28,23 +29,36 @@ function normalizeWithOffsets(text) {
   return { normalizedText: parts.join(''), getOffset: (offset) => offsets[offset] };
 }
 
+function findConceptRanges(index, concept, { normalizedText, getOffset }) {
+  return concept.forms
+    .flatMap((form) => findOccurrences(index, form, normalizedText))
+    .map(({ start, end }) => ({ start: getOffset(start), end: getOffset(end), concept }));
+}
+
+/** Most rows and concepts are the same as at the previous keystroke, so their ranges are cached. */
 function findRanges(index, concepts, text) {
-  const { normalizedText, getOffset } = normalizeWithOffsets(text);
+  const passage = getCached(index.highlightCache, text, () => ({
+    ...normalizeWithOffsets(text),
+    rangeCache: new Map(),
+  }));
   return concepts
     .flatMap((concept) =>
-      concept.forms
-        .flatMap((form) => findOccurrences(index, form, normalizedText))
-        .map(({ start, end }) => ({ start: getOffset(start), end: getOffset(end), concept })),
+      getCached(passage.rangeCache, concept.key, () => findConceptRanges(index, concept, passage)),
     )
     .sort((a, b) => a.start - b.start || b.end - a.end);
 }
 
 /** Returns the start of the window of `length` characters that holds the rarest concepts. */
 function findBestOffset(index, ranges, length) {
-  const scores = ranges.map(({ start }) => {
-    const visible = ranges.filter((range) => range.start >= start && range.end <= start + length);
-    const concepts = [...new Set(visible.map(({ concept }) => concept))];
-    return concepts.reduce((sum, concept) => sum + matchConcept(index, concept).idf, 0);
+  const concepts = [...new Set(ranges.map(({ concept }) => concept))];
+  const idfs = new Map(concepts.map((concept) => [concept, matchConcept(index, concept).idf]));
+  const scores = ranges.map(({ start }, firstIndex) => {
+    const visibleConcepts = [];
+    for (let rangeIndex = firstIndex; ranges[rangeIndex]?.end <= start + length; rangeIndex += 1) {
+      const { concept } = ranges[rangeIndex];
+      if (!visibleConcepts.includes(concept)) visibleConcepts.push(concept);
+    }
+    return visibleConcepts.reduce((sum, concept) => sum + idfs.get(concept), 0);
   });
   return ranges[scores.indexOf(Math.max(...scores))]?.start ?? 0;
 }

@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { DOCUMENT_SEPARATOR } from './getSearchIndex';
 import { getSpellingKey } from './getSpellingKey';
 import { SCRIPT_RANGES, isCjk, isHangul, splitWords } from './normalizeText';
 import { stemWord } from './vocabulary';
@@ -29,18 +30,24 @@ function listHeadwords(vocabulary, titleWords) {
   );
 }
 
+/** Removes repetitions before `splitWords`, whose regular expression is slow on Hermes. */
+function listDistinctWords(text) {
+  const tokens = text.split(DOCUMENT_SEPARATOR).join(' ').split(',').join(' ').split(' ');
+  return splitWords(Array.from(new Set(tokens)).join(' '));
+}
+
 function buildLexicon(index) {
   const { documents, fields, vocabulary } = index;
   // An unspaced CJK title is a sentence and not a word, except in the glossary.
-  const titleWords = documents.flatMap(({ type }, documentIndex) => {
-    const words = getTitleWords(index, documentIndex);
-    return type === 'term'
-      ? listHeadwords(vocabulary, words)
-      : words.filter((word) => !isCjk(word));
-  });
+  const titleWords = listDistinctWords(fields.title.text).filter((word) => !isCjk(word));
+  const headwords = documents.flatMap(({ type }, documentIndex) =>
+    type === 'term' ? listHeadwords(vocabulary, getTitleWords(index, documentIndex)) : [],
+  );
   const katakanaWords = fields.title.text.match(KATAKANA_WORD_PATTERN) ?? [];
   const vocabularyText = `${vocabulary.synonymGroups.join()},${fields.keywords.text}`;
-  const words = new Set(titleWords.concat(katakanaWords, splitWords(vocabularyText)));
+  const words = new Set(
+    titleWords.concat(headwords, katakanaWords, listDistinctWords(vocabularyText)),
+  );
   let maxWordLength = 0;
   words.forEach(({ length }) => {
     if (length > maxWordLength) maxWordLength = length;
@@ -119,6 +126,7 @@ export function correctTypo(index, word) {
 
 /** Returns the shortest lexicon word that completes the CJK `prefix` in any spelling. */
 export function completeSpelling(index, prefix) {
+  if (prefix.length > getLexicon(index).maxWordLength) return undefined;
   const typed = getSpellingKey(prefix);
   if (typed === '') return undefined;
   let shortest;

@@ -36,23 +36,35 @@ function diversifyCandidates(sortedCandidates, repetitionWeight) {
     .map(({ document, score }) => ({
       document,
       score,
-      sections: document.ruleRefs.map(getRuleSection),
+      section: getRuleSection(document.ruleRefs[0]),
     }));
   const selected = [];
-  const countSelected = (section) =>
-    selected.filter(({ sections }) => sections.includes(section)).length;
+  const weightBySection = new Map();
+  const getWeight = (section) => weightBySection.get(section) ?? 1;
   while (remaining.length > 0 && selected.length < DIVERSIFIED_RESULT_COUNT) {
-    const scores = remaining.map(
-      ({ score, sections }) => score * repetitionWeight ** countSelected(sections[0]),
-    );
-    selected.push(...remaining.splice(scores.indexOf(Math.max(...scores)), 1));
+    const scores = remaining.map(({ score, section }) => score * getWeight(section));
+    const [candidate] = remaining.splice(scores.indexOf(Math.max(...scores)), 1);
+    selected.push(candidate);
+    new Set(candidate.document.ruleRefs.map(getRuleSection)).forEach((section) => {
+      weightBySection.set(section, getWeight(section) * repetitionWeight);
+    });
   }
   return [...selected, ...remaining].concat(sortedCandidates.slice(DIVERSIFICATION_WINDOW));
 }
 
-/** Returns the documents that match `concepts` and satisfy `isIncluded`, best first. */
-export function rankDocuments(index, concepts, isIncluded) {
+/** Inserts `candidate` into `candidates`, which stays sorted by score and at most `limit` long. */
+function insertCandidate(candidates, candidate, limit) {
+  let position = candidates.length;
+  while (position > 0 && candidates[position - 1].score < candidate.score) position -= 1;
+  if (position === limit) return;
+  candidates.splice(position, 0, candidate);
+  if (candidates.length > limit) candidates.pop();
+}
+
+/** Returns the best `limit` documents that match `concepts` and satisfy `isIncluded`, in order. */
+export function rankDocuments(index, concepts, { isIncluded, limit }) {
   const requestedRules = findRequestedRules(index, concepts);
+  const candidateLimit = Math.max(limit, DIVERSIFICATION_WINDOW);
   const candidates = [];
   scoreDocuments(index, concepts).forEach((relevance, documentIndex) => {
     const document = index.documents[documentIndex];
@@ -60,9 +72,10 @@ export function rankDocuments(index, concepts, isIncluded) {
     const ruleNumber = parseInt(document.ruleRefs[0], 10);
     const isUnrequested = ruleNumber >= FIRST_SPECIALIST_RULE && !requestedRules.has(ruleNumber);
     const score = relevance * document.prior * (isUnrequested ? UNREQUESTED_SPECIALIST_WEIGHT : 1);
-    candidates.push({ document, documentIndex, score });
+    insertCandidate(candidates, { document, score }, candidateLimit);
   });
-  candidates.sort((a, b) => b.score - a.score || a.documentIndex - b.documentIndex);
   const repetitionWeight = REPEATED_SECTION_WEIGHTS[concepts.length > 1 ? 'question' : 'topic'];
-  return diversifyCandidates(candidates, repetitionWeight).map(({ document }) => document);
+  return diversifyCandidates(candidates, repetitionWeight)
+    .slice(0, limit)
+    .map(({ document }) => document);
 }

@@ -24,31 +24,37 @@ function measureCoveredLengths(field, matchLists) {
   return lengths;
 }
 
-/** Adds the matches of one field to each concept's best and total weight per document. */
-function accumulateField(field, weights, matchLists, tallies) {
+/**
+ * Adds the matches of one field to each concept's best and total weight per document.
+ * The inner loop runs for every match at every keystroke, and a callback there is slow on Hermes.
+ */
+function accumulateField(field, { base, coverage, adjacency, lengthDecay }, matchLists, tallies) {
   const { offsets } = field;
-  const coveredLengths = measureCoveredLengths(field, matchLists);
+  const coveredLengths = measureCoveredLengths(field, coverage === 0 ? [] : matchLists);
   const nextConceptIndexes = new Int8Array(coveredLengths.length).fill(-1);
   const previousEnds = new Int32Array(coveredLengths.length);
-  matchLists.forEach((matches, conceptIndex) => {
+  for (let conceptIndex = 0; conceptIndex < matchLists.length; conceptIndex += 1) {
+    const matches = matchLists[conceptIndex];
     const { best, total, documentIndexes } = tallies[conceptIndex];
-    matches.forEach(({ passageIndex, documentIndex, start, end, strength }) => {
+    for (let matchIndex = 0; matchIndex < matches.length; matchIndex += 1) {
+      const { passageIndex, documentIndex, start, end, strength } = matches[matchIndex];
       const gap = start - previousEnds[passageIndex];
       const isAdjacent =
-        nextConceptIndexes[passageIndex] === conceptIndex && gap >= 0 && gap <= MAX_ADJACENT_GAP;
+        gap >= 0 && gap <= MAX_ADJACENT_GAP && nextConceptIndexes[passageIndex] === conceptIndex;
       nextConceptIndexes[passageIndex] = conceptIndex + 1;
       previousEnds[passageIndex] = end;
 
       const passageLength = offsets[passageIndex + 1] - offsets[passageIndex];
-      const coverage = Math.min(1, coveredLengths[passageIndex] / passageLength);
-      const bonus = weights.coverage * coverage * coverage + (isAdjacent ? weights.adjacency : 0);
-      const weight =
-        (strength * (weights.base + bonus)) / (1 + weights.lengthDecay * passageLength);
-      if (total[documentIndex] === 0) documentIndexes.push(documentIndex);
+      const coveredShare = coveredLengths[passageIndex] / passageLength;
+      const coverageBonus = coveredShare < 1 ? coverage * coveredShare * coveredShare : coverage;
+      const bonus = coverageBonus + (isAdjacent ? adjacency : 0);
+      const weight = (strength * (base + bonus)) / (1 + lengthDecay * passageLength);
+      const previousTotal = total[documentIndex];
+      if (previousTotal === 0) documentIndexes.push(documentIndex);
       if (weight > best[documentIndex]) best[documentIndex] = weight;
-      total[documentIndex] += weight;
-    });
-  });
+      total[documentIndex] = previousTotal + weight;
+    }
+  }
 }
 
 function combineTallies(sectionIndexes, tallies) {

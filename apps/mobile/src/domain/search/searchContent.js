@@ -45,7 +45,7 @@ export function searchContent(content, query, { limit = 30, types } = {}) {
   const isIncluded = ({ type }) => !types || types.includes(type);
   const documents = new Set([
     ...findNumberedDocuments(index.documents, ruleIds).filter(isIncluded),
-    ...rankDocuments(index, concepts, isIncluded).slice(0, limit),
+    ...rankDocuments(index, concepts, { isIncluded, limit }),
   ]);
   return [...documents].slice(0, limit).map(getResult);
 }

@@ -10,21 +10,20 @@ const MIN_VARIANT_LENGTH = 3;
 
 const { han, hangul, hiragana, katakana } = SCRIPT_RANGES;
 const SCRIPT_RUN_PATTERN = new RegExp(`[${han}]+|[${hangul}]+|[${katakana}]+|[${hiragana}]+`, 'g');
-const KANA_PATTERN = new RegExp(`^([${hiragana}]+|[${katakana}]+)$`);
+const LEADING_KANA_PATTERN = new RegExp(`^([${hiragana}]+|[${katakana}]+)`);
 const HIRAGANA_PATTERN = new RegExp(`^[${hiragana}]`);
-
-function isEntry(index, text) {
-  const { stopWords, suffixes } = index.vocabulary;
-  return getLexicon(index).words.has(text) || stopWords.has(text) || suffixes.has(text);
-}
 
 /** Returns the longest dictionary entry that `text` starts with, and its length in `text`. */
 function findLongestEntry(index, text) {
-  const maxLength = Math.max(MAX_WORD_LENGTH, getLexicon(index).maxWordLength);
+  const { stopWords, suffixes } = index.vocabulary;
+  const { words, maxWordLength } = getLexicon(index);
+  const maxLength = Math.max(MAX_WORD_LENGTH, maxWordLength);
+  const kanaLength = text.match(LEADING_KANA_PATTERN)?.[0].length ?? 0;
   for (let length = Math.min(text.length, maxLength); length > 0; length -= 1) {
     const candidate = text.slice(0, length);
-    if (isEntry(index, candidate)) return { word: candidate, length };
-    if (length >= MIN_VARIANT_LENGTH && KANA_PATTERN.test(candidate)) {
+    const isEntry = words.has(candidate) || stopWords.has(candidate) || suffixes.has(candidate);
+    if (isEntry) return { word: candidate, length };
+    if (length >= MIN_VARIANT_LENGTH && length <= kanaLength) {
       const word = getSpellings(index).get(getSpellingKey(candidate));
       if (word) return { word, length };
     }
