@@ -4,7 +4,9 @@ import { findLayoutFaults, scaleText } from './layoutChecks.js';
 import { expect, test as appTest } from './test.js';
 
 // The app's package is not an ES module package, so Node cannot import its files directly.
-const { getMaxFontScale, TEXT_VARIANTS } = await createJiti(import.meta.url).import('../../apps/mobile/src/design-system/typography.js');
+const { getMaxFontScale, TEXT_VARIANTS } = await createJiti(import.meta.url).import(
+  '../../apps/mobile/src/design-system/typography.js',
+);
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
 const ANIMATION_SETTLE_MS = 450;
@@ -38,6 +40,13 @@ export const test = appTest.extend({
 
     await use(async (name) => {
       await page.waitForTimeout(ANIMATION_SETTLE_MS);
+      // Deferred renders have ended once the page is idle.
+      await page.evaluate(
+        () =>
+          new Promise((resolve) => {
+            requestIdleCallback(resolve);
+          }),
+      );
       if (textScale !== 1) await page.evaluate(scaleText, getScalesByFontSize(textScale));
       await page.screenshot({ path: getScreenshotPath(name) });
       const hasCrashed = await app.getText('common:crash.message').isVisible();

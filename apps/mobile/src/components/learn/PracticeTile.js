@@ -49,11 +49,11 @@ PracticeTile.propTypes = {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '31%',
+    minWidth: '29%',
     maxWidth: '100%',
     paddingVertical: spacing.md,
     paddingLeft: spacing.md,
-    paddingRight: spacing.sm,
+    paddingRight: spacing.xs,
   },
   wide: { minWidth: '48%' },
   icons: { marginBottom: spacing.sm },

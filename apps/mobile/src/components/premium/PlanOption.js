@@ -20,7 +20,7 @@ export default function PlanOption({ plan, isSelected, onSelect }) {
       variant={isSelected ? 'highlighted' : 'surface'}
       onPress={onSelect}
     >
-      <Row>
+      <Row gap="sm">
         <RadioMark isSelected={isSelected} />
         <Row gap="sm" wraps style={layoutStyles.fill}>
           <AppText variant="subheading" style={layoutStyles.grow}>
@@ -29,8 +29,8 @@ export default function PlanOption({ plan, isSelected, onSelect }) {
           {isSelected && plan.savingFraction > 0 && (
             <Badge label={t('saving', { percent: formatPercent(plan.savingFraction) })} />
           )}
-          <AppText variant="subheading">{plan.priceText}</AppText>
         </Row>
+        <AppText variant="subheading">{plan.priceText}</AppText>
       </Row>
     </Card>
   );

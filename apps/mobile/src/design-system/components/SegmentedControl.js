@@ -5,6 +5,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { createStyleHook } from '../createStyleHook';
 import { radii, spacing } from '../tokens';
+import Icon from './Icon';
 import Segment from './Segment';
 
 /**
@@ -62,6 +63,11 @@ export default function SegmentedControl({
       ) : (
         items
       )}
+      {isScrollable && segments.length > 2 && (
+        <View style={styles.overflowHint}>
+          <Icon name="chevron-forward" size={16} color="textMuted" />
+        </View>
+      )}
     </View>
   );
 }
@@ -89,5 +95,6 @@ const useStyles = createStyleHook(({ colors, outline }) => ({
     ...outline,
   },
   equalWidth: { minWidth: '45%', flexShrink: 1 },
+  overflowHint: { justifyContent: 'center', paddingHorizontal: 2 },
   scrollContent: { flexGrow: 1 },
 }));

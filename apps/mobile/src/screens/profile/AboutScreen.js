@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import BrandMark from '../../components/common/BrandMark';
 import { useServices } from '../../context/ServicesContext';
 import AppText from '../../design-system/components/AppText';
@@ -10,6 +11,7 @@ import Screen from '../../design-system/components/Screen';
 import ScreenBody from '../../design-system/components/ScreenBody';
 import ScreenHeader from '../../design-system/components/ScreenHeader';
 import { layoutStyles } from '../../design-system/layoutStyles';
+import { selectUserId } from '../../store/identitySlice';
 
 const TOPICS = ['edition', 'independence', 'authority'];
 
@@ -18,6 +20,7 @@ export default function AboutScreen() {
   const { t } = useTranslation('profile');
   const navigation = useNavigation();
   const { device } = useServices();
+  const userId = useSelector(selectUserId);
   return (
     <Screen>
       <ScreenHeader title={t('about.title')} />
@@ -28,6 +31,11 @@ export default function AboutScreen() {
           <AppText color="textMuted">
             {t('about.version', { version: device.getAppVersion() })}
           </AppText>
+          {userId && (
+            <AppText variant="small" color="textMuted" isCentered selectable>
+              {t('about.profileId', { userId })}
+            </AppText>
+          )}
         </Column>
         <ListGroup>
           {TOPICS.map((topic) => (
