@@ -47,7 +47,7 @@ describe('short stems in a language with compounds', () => {
       ['Grünrand'],
       ['Rand vom Bunker'],
     ],
-    { hasCompounds: true, suffixes: ['e', 'en', 's'] },
+    { hasCompounds: true, suffixes: ['e', 'en', 's'], unstemmedWords: ['Rechen'] },
   );
 
   it.each([
@@ -67,6 +67,16 @@ describe('search in Dutch', () => {
 
   it('does not join an inflected phrase into a synonym', () => {
     expect(getFirstTitle(content, 'tee markeren')).toBe('Markeren met een tee');
+  });
+
+  it('does not stem a phrase that spells an unstemmed word', () => {
+    const spacedContent = buildContentFixture([['Teemarker'], ['Markeren met een tee']], {
+      suffixes: ['en'],
+      unstemmedWords: ['teemarkeren'],
+      synonyms: ['teemarker, tee marker'],
+    });
+
+    expect(getFirstTitle(spacedContent, 'tee markeren')).toBe('Markeren met een tee');
   });
 
   it('finds a synonym that is typed with an extra space', () => {

@@ -18,6 +18,7 @@ describe('searchContent', () => {
     ['a pre-2019 term', 'casual water', 'temporary-water-general-area'],
     ['a whole question', 'putt hit another ball who gets penalty', 'putt-hits-ball-on-green'],
     ['a prefix', 'unplay', 'unplayable-general-area'],
+    ['a headword that is also a prefix', 'par', 'par'],
     ['an inflection', 'snakes', 'dangerous-animal'],
     ['a missing letter', 'lightnng', 'lightning'],
     ['transposed letters', 'alligtaor', 'dangerous-animal'],

@@ -3,7 +3,7 @@ import { isAlphanumericAt, isCjk, isHangul } from './normalizeText';
 
 const QUALITY = { word: 1, completion: 0.8, compoundPart: 0.7, derivation: 0.4, none: 0 };
 const MIN_COMPOUND_PART_LENGTH = 3;
-const MIN_DISTINCTIVE_LENGTH = 5;
+const MIN_DISTINCTIVE_LENGTH = 7;
 const MIN_DERIVATION_LENGTH = 5;
 
 function isInflection({ suffixes, unstemmedWords }, stem, ending) {
@@ -35,8 +35,8 @@ function isKnownEnding(index, stem, ending) {
  */
 function isCompound(index, beginning, stem, ending) {
   if (stem.length >= MIN_DISTINCTIVE_LENGTH) return true;
-  if (beginning === '') return isKnownEnding(index, stem, ending);
-  return isInflection(index.vocabulary, stem, ending) && isKnownPart(index, beginning);
+  if (beginning !== '' && !isKnownPart(index, beginning)) return false;
+  return isInflection(index.vocabulary, stem, ending) || isKnownEnding(index, stem, ending);
 }
 
 function rateLatinMatch(index, { stem, prefix }, beginning, ending) {

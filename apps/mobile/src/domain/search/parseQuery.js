@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { hasOccurrence } from './findOccurrences';
 import { getCached } from './getCached';
+import { DOCUMENT_SEPARATOR } from './getSearchIndex';
 import { isCjk, isHangul, normalizeText, splitWords } from './normalizeText';
 import { parseRuleNumber } from './parseRuleNumber';
 import { resolveLatinWord } from './resolveLatinWord';
@@ -120,7 +121,8 @@ function buildConcepts(index, phrases, endsInPrefix) {
 /** A word that is complete as typed is no prefix: "ob" should not find "obstruction". */
 function isCompleteWord({ vocabulary, fields }, { text, synonyms }) {
   if (isCjk(text) || text.length === 1 || vocabulary.stopWords.has(text)) return false;
-  return synonyms.includes(text) || fields.title.text.includes(` ${text} `);
+  const isInTitles = (separator) => fields.title.text.includes(separator + text + separator);
+  return synonyms.includes(text) || [' ', DOCUMENT_SEPARATOR].some(isInTitles);
 }
 
 function parseUncachedQuery(index, query) {

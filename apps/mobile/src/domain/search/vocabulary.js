@@ -30,10 +30,9 @@ function removeSpaces(phrase) {
  * in the final inflection, but not in both: "tee markeren" is not a form of "teemarker".
  */
 export function findSynonyms(vocabulary, phrase) {
-  return (
-    vocabulary.synonymsByStem.get(stemPhrase(vocabulary, phrase)) ??
-    vocabulary.synonymsByLetters.get(removeSpaces(phrase))
-  );
+  const letters = removeSpaces(phrase);
+  const stem = vocabulary.unstemmedWords.has(letters) ? phrase : stemPhrase(vocabulary, phrase);
+  return vocabulary.synonymsByStem.get(stem) ?? vocabulary.synonymsByLetters.get(letters);
 }
 
 function indexSynonyms(synonymGroups, getKey) {
