@@ -23,6 +23,7 @@ describe('searchContent', () => {
     ['a missing letter', 'lightnng', 'lightning'],
     ['transposed letters', 'alligtaor', 'dangerous-animal'],
     ['a missing space', 'wrongball', 'wrong-ball'],
+    ['a count after the word "rule"', 'rule 14 clubs', 'too-many-clubs'],
     ['a count that is also a rule number', '15 clubs', 'too-many-clubs'],
   ])('puts the answer first for %s', (_, query, expectedId) => {
     expect(searchIds(query)[0]).toBe(expectedId);

@@ -16,12 +16,12 @@ function isRuleReference(vocabulary, numberText, textBefore, textAfter) {
   const otherWords = [...wordsBefore, ...splitWords(textAfter)];
   if (otherWords.every((word) => isRuleWord(vocabulary, word))) return true;
   const followsRuleWord = isRuleWord(vocabulary, wordsBefore[wordsBefore.length - 1]);
-  return followsRuleWord && (wordsBefore.length === 1 || /\d\.\d/.test(numberText));
+  return followsRuleWord && /\d\.\d/.test(numberText);
 }
 
 /**
- * Extracts a rule number from `normalizedQuery`. A number counts if it stands alone, follows a word
- * for "rule" or has the full form "17.1d", so "14 clubs" and "local rule 2 shots" remain text.
+ * Extracts a rule number from `normalizedQuery`. Among other words it counts only as "rule 17.1" or
+ * in the full form "17.1d", so "rule 14 clubs" and "local rule 2 shots" remain text.
  * @returns {{ ruleIds: string[], text: string }} The id and its ancestors, and the remaining text.
  */
 export function parseRuleNumber(vocabulary, normalizedQuery) {
