@@ -3,6 +3,8 @@ import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import SearchField from '../../design-system/components/SearchField';
 import { layoutStyles } from '../../design-system/layoutStyles';
+import { getSearchIndex } from '../../domain/search/getSearchIndex';
+import { useContent } from '../../hooks/useContent';
 import SearchResults from './SearchResults';
 
 /** A search field whose results replace `children` while it holds a query. */
@@ -11,9 +13,18 @@ export default function SearchView({ label, placeholder, types, children }) {
   // Deferred, so that rendering the results never delays a keystroke.
   const activeQuery = useDeferredValue(query.trim());
   const isSearching = activeQuery !== '';
+  const content = useContent();
+  // Building the index takes several frames, which pass while the keyboard opens.
+  const prepareIndex = () => getSearchIndex(content);
   return (
     <>
-      <SearchField label={label} placeholder={placeholder} query={query} onChangeQuery={setQuery} />
+      <SearchField
+        label={label}
+        placeholder={placeholder}
+        query={query}
+        onChangeQuery={setQuery}
+        onFocus={prepareIndex}
+      />
       {isSearching && <SearchResults query={activeQuery} types={types} />}
       <View style={isSearching ? styles.hidden : layoutStyles.fill}>{children}</View>
     </>

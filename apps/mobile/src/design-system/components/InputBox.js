@@ -17,6 +17,7 @@ export default function InputBox({
   hasError = false,
   style,
   inputStyle,
+  onFocus,
   ...inputProps
 }) {
   const styles = useStyles();
@@ -32,7 +33,10 @@ export default function InputBox({
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, inputStyle]}
         {...inputProps}
@@ -48,6 +52,7 @@ InputBox.propTypes = {
   hasError: PropTypes.bool,
   style: stylePropType,
   inputStyle: stylePropType,
+  onFocus: PropTypes.func,
 };
 
 const useStyles = createStyleHook(({ colors, border, typography }) => ({

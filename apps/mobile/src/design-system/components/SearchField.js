@@ -9,7 +9,7 @@ import IconButton from './IconButton';
 import InputBox from './InputBox';
 
 /** The search input below a screen's header. `query` only decides whether Clear shows. */
-export default function SearchField({ label, placeholder = label, query, onChangeQuery }) {
+export default function SearchField({ label, placeholder = label, query, onChangeQuery, onFocus }) {
   const { t } = useTranslation();
   const inputRef = useRef(null);
 
@@ -39,6 +39,7 @@ export default function SearchField({ label, placeholder = label, query, onChang
       aria-label={label}
       placeholder={placeholder}
       onChangeText={onChangeQuery}
+      onFocus={onFocus}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
@@ -63,6 +64,7 @@ SearchField.propTypes = {
   placeholder: PropTypes.string,
   query: PropTypes.string.isRequired,
   onChangeQuery: PropTypes.func.isRequired,
+  onFocus: PropTypes.func,
 };
 
 const styles = StyleSheet.create({
