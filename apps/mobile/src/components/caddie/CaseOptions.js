@@ -7,9 +7,14 @@ import { selectPlayFormat } from '../../store/settingsSlice';
 import { casePropType } from '../propTypes';
 import OptionCard from './OptionCard';
 
-function renderCards(options, firstNumber) {
+function renderCards(options, firstNumber, choiceCount) {
   return options.map((option, index) => (
-    <OptionCard key={option.id} option={option} number={firstNumber + index} />
+    <OptionCard
+      key={option.id}
+      option={option}
+      number={firstNumber + index}
+      choiceCount={choiceCount}
+    />
   ));
 }
 
@@ -22,9 +27,9 @@ export default function CaseOptions({ situationCase }) {
   );
   return (
     <>
-      {renderCards(choices.slice(0, 1), 1)}
+      {renderCards(choices.slice(0, 1), 1, choices.length)}
       <Deferred>
-        {renderCards(choices.slice(1), 2)}
+        {renderCards(choices.slice(1), 2, choices.length)}
         {breaches.length > 0 && (
           <SectionTitle title={t(choices.length > 0 ? 'ifBreached' : 'consequences')} />
         )}

@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useTheme } from '../../context/ThemeContext';
 import AppText from '../../design-system/components/AppText';
@@ -20,7 +21,7 @@ import RuleChips from '../common/RuleChips';
 import { optionPropType } from '../propTypes';
 
 /** One option of a case. The consequence of a breach has a warning sign in place of a `number`. */
-export default function OptionCard({ option, number }) {
+export default function OptionCard({ option, number, choiceCount = 0 }) {
   const styles = useStyles();
   const { t } = useTranslation('caddie');
   const { colors } = useTheme();
@@ -39,14 +40,16 @@ export default function OptionCard({ option, number }) {
           <NumberCircle value={number} color={colors.surface} backgroundColor={colors.text} />
         )}
         <Row gap="sm" justify="space-between" wraps style={layoutStyles.fill}>
-          <AppText
-            variant="subheading"
-            role="heading"
-            color={option.isBreach ? 'error' : 'text'}
-            style={layoutStyles.shrink}
-          >
-            {option.label}
-          </AppText>
+          <View style={layoutStyles.shrink}>
+            {choiceCount > 1 && (
+              <AppText variant="small" color="textMuted">
+                {t('optionPosition', { number, total: choiceCount })}
+              </AppText>
+            )}
+            <AppText variant="subheading" role="heading" color={option.isBreach ? 'error' : 'text'}>
+              {option.label}
+            </AppText>
+          </View>
           <PenaltyBadge penalty={option.penalty[playFormat]} penaltyText={option.penaltyText} />
         </Row>
       </Row>
@@ -63,7 +66,11 @@ export default function OptionCard({ option, number }) {
   );
 }
 
-OptionCard.propTypes = { option: optionPropType.isRequired, number: PropTypes.number };
+OptionCard.propTypes = {
+  option: optionPropType.isRequired,
+  number: PropTypes.number,
+  choiceCount: PropTypes.number,
+};
 
 const useStyles = createStyleHook(({ colors }) => ({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

@@ -17,7 +17,7 @@ function SituationTile({ situation }) {
       style={layoutStyles.fill}
       onPress={() => navigation.navigate('Situation', { situationId: situation.id })}
     >
-      <Picture id={situation.icon} aspectRatio={1.92} />
+      <Picture id={situation.icon} />
       <View style={styles.texts}>
         <AppText variant="subheading">{situation.title}</AppText>
         <AppText variant="caption" color="textMuted">
