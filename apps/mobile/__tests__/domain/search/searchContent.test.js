@@ -44,6 +44,12 @@ describe('searchContent', () => {
     expect(searchIds(query)[0]).toBe(expectedId);
   });
 
+  it('shows a case, a term and a sub-rule among the first six results for one word', () => {
+    const types = searchContent(content, 'bunker', { limit: 6 }).map(({ type }) => type);
+
+    expect(types).toEqual(expect.arrayContaining(['case', 'term', 'subRule']));
+  });
+
   it('lists the sub-rules of a section after it', () => {
     expect(searchIds('18.3')).toEqual(['18.3', '18.3a', '18.3b', '18.3c']);
   });

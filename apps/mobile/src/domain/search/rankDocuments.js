@@ -8,6 +8,7 @@ const UNREQUESTED_SPECIALIST_WEIGHT = 0.5;
 const MIN_REQUEST_COVERAGE = 0.9;
 const DIVERSIFIED_RESULT_COUNT = 5;
 const DIVERSIFICATION_WINDOW = 30;
+const UNPROMOTED_RESULT_COUNT = 3;
 // One word names a topic whose entries belong together. A question has several readings.
 const REPEATED_SECTION_WEIGHTS = { topic: 0.85, question: 0.6 };
 
@@ -52,6 +53,15 @@ function diversifyCandidates(sortedCandidates, repetitionWeight) {
   return [...selected, ...remaining].concat(sortedCandidates.slice(DIVERSIFICATION_WINDOW));
 }
 
+/** Moves the best result of each type that the first results lack to just after them. */
+function promoteMissingTypes(documents) {
+  const leading = documents.slice(0, UNPROMOTED_RESULT_COUNT);
+  const bestOfEachType = documents.filter(
+    (document) => documents.find(({ type }) => type === document.type) === document,
+  );
+  return [...new Set([...leading, ...bestOfEachType, ...documents])];
+}
+
 /** Inserts `candidate` into `candidates`, which stays sorted by score and at most `limit` long. */
 function insertCandidate(candidates, candidate, limit) {
   let position = candidates.length;
@@ -74,8 +84,9 @@ export function rankDocuments(index, concepts, { isIncluded, limit }) {
     const score = relevance * document.prior * (isUnrequested ? UNREQUESTED_SPECIALIST_WEIGHT : 1);
     insertCandidate(candidates, { document, score }, candidateLimit);
   });
-  const repetitionWeight = REPEATED_SECTION_WEIGHTS[concepts.length > 1 ? 'question' : 'topic'];
-  return diversifyCandidates(candidates, repetitionWeight)
-    .slice(0, limit)
-    .map(({ document }) => document);
+  const queryKind = concepts.length > 1 ? 'question' : 'topic';
+  const documents = diversifyCandidates(candidates, REPEATED_SECTION_WEIGHTS[queryKind]).map(
+    ({ document }) => document,
+  );
+  return (queryKind === 'topic' ? promoteMissingTypes(documents) : documents).slice(0, limit);
 }
