@@ -6,7 +6,7 @@ const SHEET_VIEWPORT = { width: 1720, height: 900 };
 async function captureSheet(page, name, parameters) {
   await page.setViewportSize(SHEET_VIEWPORT);
   await page.goto(`/gallery.html?${new URLSearchParams(parameters)}`);
-  await page.getByRole('figure').first().waitFor();
+  await page.locator('figure svg').last().waitFor();
   await page.screenshot({ path: getScreenshotPath(name), fullPage: true, scale: 'css' });
 }
 

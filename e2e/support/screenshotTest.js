@@ -40,11 +40,11 @@ export const test = appTest.extend({
 
     await use(async (name) => {
       await page.waitForTimeout(ANIMATION_SETTLE_MS);
-      // Deferred renders have ended once the page is idle.
+      // Deferred renders have ended once the page is idle. Chromium sometimes omits the event.
       await page.evaluate(
         () =>
           new Promise((resolve) => {
-            requestIdleCallback(resolve);
+            requestIdleCallback(resolve, { timeout: 3000 });
           }),
       );
       if (textScale !== 1) await page.evaluate(scaleText, getScalesByFontSize(textScale));

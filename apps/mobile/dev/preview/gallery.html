@@ -17,6 +17,10 @@
       figure {
         margin: 0;
       }
+      figure > div {
+        position: relative;
+        min-height: 174px;
+      }
     </style>
   </head>
   <body>

@@ -12,11 +12,7 @@ export default function Picture({ id, aspectRatio = 2.1, isRounded = false }) {
   const isIllustration = id in ILLUSTRATION_SCENES;
   return (
     <View style={[isIllustration && { aspectRatio }, isRounded && styles.rounded]}>
-      {isIllustration ? (
-        <Illustration id={id} style={StyleSheet.absoluteFill} />
-      ) : (
-        <Diagram id={id} handedness={handedness} />
-      )}
+      {isIllustration ? <Illustration id={id} /> : <Diagram id={id} handedness={handedness} />}
     </View>
   );
 }
