@@ -2,8 +2,7 @@ import { reuploadCurrentWeek } from '../progress/uploadThunks';
 import { baseApi, createQuery, dispatchOnSuccess } from './baseApi';
 
 const providesTags = ['Groups'];
-// The profile lists the groups that the user owns.
-const invalidatesTags = ['Groups', 'Profile'];
+const invalidatesTags = ['Groups'];
 
 export const {
   useListGroupsQuery,
