@@ -4,8 +4,9 @@ import { showToast } from '../design-system/showToast';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 
 /**
- * Returns `[runAction, isRunning]` for the async `action`. `runAction` does nothing while an earlier call is
- * running, even before the next render. A failure goes to `onError`, or else to a toast.
+ * Returns `[runAction, isRunning]` for the async `action`. `runAction` does nothing while an
+ * earlier call is running, even before the next render. A failure goes to `onError`, or else to a
+ * toast.
  */
 export function useAsyncAction(action, onError) {
   const { t } = useTranslation();

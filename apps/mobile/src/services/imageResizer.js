@@ -1,6 +1,6 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
+import { COACH_PHOTO_MAX_EDGE_PIXELS } from '@redstake/content';
 
-const MAX_EDGE_PX = 1600;
 const JPEG_QUALITY = 80;
 // The resizer applies the EXIF orientation itself.
 const ROTATION_DEGREES = 0;
@@ -13,8 +13,8 @@ const KEEPS_METADATA = false;
 export async function saveResizedJpeg(uri, outputDirectory) {
   const { name } = await ImageResizer.createResizedImage(
     uri,
-    MAX_EDGE_PX,
-    MAX_EDGE_PX,
+    COACH_PHOTO_MAX_EDGE_PIXELS,
+    COACH_PHOTO_MAX_EDGE_PIXELS,
     'JPEG',
     JPEG_QUALITY,
     ROTATION_DEGREES,

@@ -1,3 +1,4 @@
+import { getRuleNumber } from '@redstake/content';
 import { getRuleSection } from './getRuleSection';
 import { matchConcept } from './matchConcept';
 import { scoreDocuments } from './scoreDocuments';
@@ -79,7 +80,7 @@ export function rankDocuments(index, concepts, { isIncluded, limit }) {
   scoreDocuments(index, concepts).forEach((relevance, documentIndex) => {
     const document = index.documents[documentIndex];
     if (relevance === 0 || !isIncluded(document)) return;
-    const ruleNumber = parseInt(document.ruleRefs[0], 10);
+    const ruleNumber = getRuleNumber(document.ruleRefs[0]);
     const isUnrequested = ruleNumber >= FIRST_SPECIALIST_RULE && !requestedRules.has(ruleNumber);
     const score = relevance * document.prior * (isUnrequested ? UNREQUESTED_SPECIALIST_WEIGHT : 1);
     insertCandidate(candidates, { document, score }, candidateLimit);
